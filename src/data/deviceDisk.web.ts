@@ -1,0 +1,44 @@
+import { openDB, type IDBPDatabase } from 'idb';
+
+import type { Disk } from './disk';
+
+const NAME = 'weekly-planner';
+const STORE = 'values';
+
+const channel = new BroadcastChannel(NAME);
+let connection: Promise<IDBPDatabase> | null = null;
+
+/** Browsers close idle or cleared databases, so any failure has the next call connect afresh. */
+async function withDatabase<T>(work: (database: IDBPDatabase) => Promise<T>): Promise<T> {
+  connection ??= openDB(NAME, 1, { upgrade: (database) => void database.createObjectStore(STORE) });
+  try {
+    return await work(await connection);
+  } catch (error) {
+    connection = null;
+    throw error;
+  }
+}
+
+export const deviceDisk: Disk = {
+  read: (prefix) =>
+    withDatabase(async (database) => {
+      const { store } = database.transaction(STORE);
+      const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+      const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+      return new Map(keys.map((key, index) => [String(key), values[index] as string]));
+    }),
+  write: (values, remove = []) =>
+    withDatabase(async (database) => {
+      const transaction = database.transaction(STORE, 'readwrite');
+      const requests = [
+        ...values.map(([key, value]) => transaction.store.put(value, key)),
+        ...remove.map((key) => transaction.store.delete(key)),
+      ];
+      // An explicit commit goes through even if the page closes right now.
+      transaction.commit();
+      await Promise.all([...requests, transaction.done]);
+    }),
+  exclusively: async (name, work) => await navigator.locks.request(`${NAME}/${name}`, work),
+  announce: (values) => channel.postMessage(values),
+  onAnnounced: (listener) => channel.addEventListener('message', (event) => listener(event.data)),
+};

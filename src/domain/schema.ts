@@ -1,0 +1,124 @@
+import * as v from 'valibot';
+
+import { FIRST_YEAR, LAST_YEAR, dayFromNumber, dayNumber, stampAt } from './calendar';
+import { HABIT_NAME_LIMIT, LIST_NAME_LIMIT, TEXT_LIMIT, fitsIn } from './text';
+
+/** The version of everything stored: on the device, on the server and in exports. */
+export const FORMAT = 1;
+
+// Only days past the 28th can be missing from their month, and history has too many dates to parse them all.
+const exists = (day: string): boolean => day.slice(8, 10) <= '28' || dayFromNumber(dayNumber(day)) === day;
+const inRange = (day: string): boolean => day >= `${FIRST_YEAR}` && day < `${LAST_YEAR + 1}`;
+
+const id = v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/));
+const day = v.config(
+  v.pipe(
+    v.string(),
+    v.isoDate(),
+    v.check((value) => inRange(value) && exists(value)),
+  ),
+  { abortPipeEarly: true },
+);
+const stamp = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((value) => inRange(value) && !Number.isNaN(Date.parse(value))),
+  v.transform((value) =>
+    value.length === 24 && value[10] === 'T' && value[23] === 'Z' ? value : stampAt(Date.parse(value)),
+  ),
+);
+const between = (least: number, most: number): v.GenericSchema<number> =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+const words = (limit: number): v.GenericSchema<string> =>
+  v.pipe(
+    v.string(),
+    v.trim(),
+    v.check((value) => value !== '' && fitsIn(value, limit)),
+  );
+const orNull = <T>(schema: v.GenericSchema<T>): v.GenericSchema<T | null | undefined, T | null> =>
+  v.nullish(schema, null);
+
+const weekday = between(1, 7);
+const sortOrder = v.pipe(v.number(), v.safeInteger());
+const status = v.picklist(['open', 'done', 'skipped']);
+const common = { id, updatedAt: stamp, deletedAt: orNull(stamp) };
+
+export const recordSchemas = {
+  list: v.object({ kind: v.literal('list'), ...common, name: words(LIST_NAME_LIMIT), sortOrder, createdAt: stamp }),
+  task: v.object({
+    kind: v.literal('task'),
+    ...common,
+    listId: id,
+    text: words(TEXT_LIMIT),
+    date: day,
+    status,
+    doneAt: orNull(stamp),
+    clearedAt: orNull(stamp),
+    ruleId: orNull(id),
+    originalDate: orNull(day),
+    sortOrder,
+  }),
+  rule: v.object({
+    kind: v.literal('rule'),
+    ...common,
+    seriesId: id,
+    text: words(TEXT_LIMIT),
+    listId: id,
+    weekdays: v.pipe(v.array(weekday), v.maxLength(7)),
+    habitId: orNull(id),
+    startDate: day,
+    endDate: orNull(day),
+    createdAt: stamp,
+  }),
+  habit: v.object({
+    kind: v.literal('habit'),
+    ...common,
+    name: words(HABIT_NAME_LIMIT),
+    color: v.pipe(v.string(), v.hexColor()),
+    allowDayOff: v.boolean(),
+    archived: v.boolean(),
+    createdAt: stamp,
+  }),
+  goal: v.object({
+    kind: v.literal('goal'),
+    ...common,
+    year: between(FIRST_YEAR, LAST_YEAR),
+    month: orNull(between(1, 12)),
+    text: words(TEXT_LIMIT),
+    status,
+    doneAt: orNull(stamp),
+    sortOrder: v.optional(sortOrder, 0),
+  }),
+  settings: v.object({
+    kind: v.literal('settings'),
+    ...common,
+    weekStart: weekday,
+    appearance: v.picklist(['system', 'light', 'dark']),
+  }),
+  week: v.object({ kind: v.literal('week'), ...common, startDate: day }),
+  purchase: v.object({
+    kind: v.literal('purchase'),
+    ...common,
+    plan: v.picklist(['yearly', 'lifetime']),
+    expiresAt: orNull(stamp),
+  }),
+  /** What remains of a deleted record once its content is erased. */
+  purged: v.object({
+    kind: v.literal('purged'),
+    ...common,
+    deletedAt: stamp,
+    was: v.picklist(['list', 'task', 'rule', 'habit', 'goal', 'settings', 'week', 'purchase']),
+    ruleId: orNull(id),
+    originalDate: orNull(day),
+  }),
+};
+
+export const recordSchema = v.variant('kind', Object.values(recordSchemas));
+
+export type PlannerRecord = v.InferOutput<typeof recordSchema>;
+
+/** The record, or the name of the first field that is wrong with it. */
+export function checkRecord(input: unknown): { record: PlannerRecord } | { badField: string } {
+  const result = v.safeParse(recordSchema, input, { abortEarly: true });
+  return result.success ? { record: result.output } : { badField: v.getDotPath(result.issues[0]) ?? 'kind' };
+}

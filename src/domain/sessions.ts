@@ -1,0 +1,84 @@
+import { dayFromNumber, dayNumber, weekdayOf, type Day } from './calendar';
+import type { Catalog } from './catalog';
+import { UNSTAMPED, idNamed, type PlannerRecord, type RecordOf, type RepeatRule, type Task } from './records';
+import { forEachScheduledDay, ruleOn } from './series';
+
+export type Session = Task & { ruleId: string; originalDate: Day };
+
+export const isSession = (task: Task): task is Session => task.ruleId !== null && task.originalDate !== null;
+
+/** An open session on its own day, which its rule may still replace. */
+export const followsRule = (task: Task): boolean => task.status === 'open' && task.date === task.originalDate;
+
+/** False for a stored session that its rule no longer schedules, or that a newer record stands for. */
+export function isShown(catalog: Catalog, task: Task): boolean {
+  if (!isSession(task)) return true;
+  if (catalog.holderOf(task.ruleId, dayNumber(task.originalDate))?.id !== task.id) return false;
+  return !isUnscheduled(catalog, task);
+}
+
+export function isUnscheduled(catalog: Catalog, task: Task): boolean {
+  if (task.ruleId === null || !followsRule(task)) return false;
+  const series = catalog.series.get(task.ruleId);
+  const rule = series && ruleOn(series, task.date);
+  // With no rule for its day, it is the overdue task that began the repeat, or its rule has yet to arrive.
+  return rule ? !rule.weekdays.includes(weekdayOf(task.date)) : catalog.deletedRuleIds.has(task.ruleId);
+}
+
+export const displayedWeek = (startDate: Day): RecordOf<'week'> => ({
+  kind: 'week',
+  id: idNamed(`week/${startDate}`),
+  startDate,
+  ...UNSTAMPED,
+});
+
+/** A session that nobody has touched. It is never stored, and has the same id on every device. */
+export interface Projection {
+  task: Session;
+  day: number;
+}
+
+/** The untouched sessions of every week ever displayed, and of the weeks now on screen. */
+export function projectSessions(catalog: Catalog, weeksOnScreen: readonly Day[]): Projection[] {
+  if (catalog.series.size === 0) return [];
+  const starts = [...weeksOnScreen, ...Array.from(catalog.live.week.values(), (week) => week.startDate)].map(dayNumber);
+  const first = Math.min(...starts);
+  const displayed = new Uint8Array(Math.max(...starts) + 7 - first);
+  for (const start of starts) displayed.fill(1, start - first, start - first + 7);
+
+  const projections: Projection[] = [];
+  for (const series of catalog.series.values()) {
+    forEachScheduledDay(series, first, first + displayed.length - 1, (day, rule) => {
+      if (displayed[day - first] && !catalog.isSlotTaken(series.id, day)) {
+        projections.push({ task: sessionOn(dayFromNumber(day), rule), day });
+      }
+    });
+  }
+  return projections;
+}
+
+function sessionOn(date: Day, rule: RepeatRule): Session {
+  return {
+    kind: 'task',
+    id: idNamed(`${rule.seriesId}/${date}`),
+    ...UNSTAMPED,
+    listId: rule.listId,
+    text: rule.text,
+    date,
+    status: 'open',
+    doneAt: null,
+    clearedAt: null,
+    ruleId: rule.seriesId,
+    originalDate: date,
+    sortOrder: 0,
+  };
+}
+
+/** Rules and displayed weeks make sessions appear. */
+export const isSchedule = ({ kind }: PlannerRecord): boolean => kind === 'rule' || kind === 'week';
+
+/** The order for records that arrive in parts: a rule ahead of its sessions would show ticked ones as overdue. */
+export const schedulesLast = (records: readonly PlannerRecord[]): PlannerRecord[] => [
+  ...records.filter((record) => !isSchedule(record)),
+  ...records.filter(isSchedule),
+];
