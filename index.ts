@@ -1,0 +1,3 @@
+// Storage starts to open while the rest of the bundle is still being evaluated.
+import './src/state/launchNow';
+import 'expo-router/entry';

@@ -1,0 +1,4 @@
+import { installAndBuild } from './shell.mjs';
+
+await installAndBuild();
+await import(new URL('../dist/server.mjs', import.meta.url).href);

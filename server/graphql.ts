@@ -1,0 +1,104 @@
+import { maxDepthPlugin } from '@escape.tech/graphql-armor-max-depth';
+import { maxTokensPlugin } from '@escape.tech/graphql-armor-max-tokens';
+import { GraphQLError } from 'graphql';
+import { createSchema, createYoga, type YogaServerInstance } from 'graphql-yoga';
+import type { Kysely } from 'kysely';
+
+import { BATCH_LIMIT, type Bookmark } from '@/domain/syncProtocol';
+
+import { pull, push } from './recordStore';
+import { logFailure } from './refusal';
+import type { Tables } from './tables';
+
+const DEPTH_LIMIT = 5;
+const TOKEN_LIMIT = 200;
+
+const typeDefs = /* GraphQL */ `
+  "A record, checked against the app's own schema."
+  scalar JSON
+
+  type PullReply {
+    space: String!
+    since: String
+    checkpoint: String
+    serverTime: String!
+    rewound: Boolean!
+    records: [JSON!]!
+    remaining: Int!
+  }
+
+  type RefusedRecord {
+    index: Int!
+    field: String!
+  }
+
+  type PushReply {
+    space: String!
+    since: String
+    checkpoint: String
+    serverTime: String!
+    rewound: Boolean!
+    "The server's copies that were as new or newer, and so stood."
+    records: [JSON!]!
+    refused: [RefusedRecord!]!
+  }
+
+  type Query {
+    pull(space: String, since: String, checkpoint: String): PullReply!
+  }
+
+  type Mutation {
+    push(space: String!, since: String, checkpoint: String, records: [JSON]!): PushReply!
+  }
+`;
+
+export interface Caller {
+  space: string;
+  hasCalled?: boolean;
+}
+
+const refuse = (status: number, message: string): GraphQLError =>
+  new GraphQLError(message, { extensions: { http: { status } } });
+
+function bookmarkFor(caller: Caller, { space, since = null, checkpoint = null }: Partial<Bookmark>): Bookmark & Caller {
+  // Aliases would otherwise multiply the work of one request past the rate limit.
+  if (caller.hasCalled) throw refuse(400, 'A request holds one pull or one push.');
+  caller.hasCalled = true;
+  if (space && space !== caller.space) throw refuse(409, 'This token belongs to another account.');
+  if (since !== null && Number.isNaN(Date.parse(since))) throw refuse(400, '"since" must be an ISO date and time.');
+  return { space: caller.space, since, checkpoint };
+}
+
+type Context = { caller: Caller };
+
+export function createGraphql(db: Kysely<Tables>): YogaServerInstance<Context, object> {
+  const resolvers = {
+    Query: {
+      pull: (_root: unknown, bookmark: Partial<Bookmark>, { caller }: Context) =>
+        pull(db, bookmarkFor(caller, bookmark)),
+    },
+    Mutation: {
+      push(_root: unknown, { records, ...bookmark }: Partial<Bookmark> & { records: unknown[] }, { caller }: Context) {
+        if (records.length > BATCH_LIMIT) throw refuse(413, `A push holds at most ${BATCH_LIMIT} records.`);
+        return push(db, bookmarkFor(caller, bookmark), records);
+      },
+    },
+  };
+  return createYoga<Context>({
+    schema: createSchema<Context>({ typeDefs, resolvers }),
+    plugins: [maxDepthPlugin({ n: DEPTH_LIMIT, ignoreIntrospection: false }), maxTokensPlugin({ n: TOKEN_LIMIT })],
+    cors: false,
+    graphiql: false,
+    landingPage: false,
+    multipart: false,
+    logging: false,
+    maskedErrors: {
+      maskError(error) {
+        const cause = error instanceof GraphQLError ? (error.originalError ?? error) : error;
+        if (cause instanceof GraphQLError) return cause;
+        logFailure('A sync request', cause);
+        return refuse(503, 'The server can’t do that just now.');
+      },
+    },
+  });
+}

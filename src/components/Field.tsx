@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { OUTLINE, ROW_HEIGHT, corner, space, styleHook, textStyles, useColours } from './theme';
+import { Type } from './Type';
+
+interface Props extends TextInputProps {
+  label: string;
+  error: string | null;
+}
+
+export function Field({ label, error, ...rest }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={error !== null}
+        placeholder={label}
+        placeholderTextColor={useColours().quiet}
+        autoComplete="off"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        blurOnSubmit
+        {...rest}
+        style={[textStyles.body, styles.input, error !== null && styles.invalid]}
+      />
+      <Problem text={error} />
+    </View>
+  );
+}
+
+/** An error beside what it is about. */
+export function Problem({ text }: { text: string | null }): ReactNode {
+  if (text === null) return null;
+  return (
+    <Type variant="message" tone="red" role="alert">
+      {text}
+    </Type>
+  );
+}
+
+const useStyles = styleHook((colours) => ({
+  field: { gap: space[4] },
+  input: {
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: space[16],
+    paddingVertical: space[12],
+    borderRadius: corner.card,
+    borderWidth: OUTLINE,
+    borderColor: colours.outline,
+    backgroundColor: colours.card,
+    color: colours.text,
+  },
+  invalid: { borderColor: colours.red },
+}));

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { OUTLINE, ROW_HEIGHT, corner, space, styleHook } from './theme';
+import { Type } from './Type';
+
+export function Fold({ title, count, children }: { title: string; count: number; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <View style={styles.group}>
+      <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.line}>
+        <Type variant="label" tone="quiet" style={styles.title}>
+          {title}
+        </Type>
+        <Type variant="label" tone="quiet">
+          {count}
+        </Type>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
+      </Tappable>
+      {isOpen && children}
+    </View>
+  );
+}
+
+const useStyles = styleHook((colours) => ({
+  group: { marginTop: space[24], gap: space[8] },
+  line: {
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: space[16],
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space[8],
+    borderRadius: corner.card,
+    borderWidth: OUTLINE,
+    borderStyle: 'dashed',
+    borderColor: `${colours.quiet}66`,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
+import { space, type Tone } from './theme';
+import { Type } from './Type';
+
+export interface MenuRowProps {
+  label: string;
+  /** A second line. */
+  detail?: string;
+  /** The current choice, at the end of the row. */
+  value?: string;
+  icon?: Glyph;
+  tone?: Tone;
+  /** Null for none. */
+  endIcon?: Glyph | null;
+  testID?: string;
+  /** Without it, the row only shows its value. */
+  onPress?: () => void;
+}
+
+export function MenuRow({
+  label,
+  detail,
+  value,
+  icon,
+  tone,
+  endIcon = 'chevron-forward',
+  ...rest
+}: MenuRowProps): ReactNode {
+  const { onPress, testID } = rest;
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={20} tone={tone ?? 'brand'} />}
+      <View style={styles.words}>
+        <Type variant="name" tone={tone}>
+          {label}
+        </Type>
+        {detail !== undefined && <Type variant="caption">{detail}</Type>}
+      </View>
+      {value !== undefined && (
+        <Type tone="quiet" style={styles.value}>
+          {value}
+        </Type>
+      )}
+      {onPress && endIcon && <Icon name={endIcon} size={18} />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Tappable testID={testID} onPress={onPress} style={styles.row}>
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    paddingHorizontal: space[16],
+    paddingVertical: space[8],
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space[12],
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '60%', textAlign: 'right' },
+});

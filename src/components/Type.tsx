@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { textStyles, useColours, type Tone } from './theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof textStyles;
+  tone?: Tone;
+  /** Makes it a heading of this level. */
+  level?: 1 | 2 | 3;
+}
+
+export function Type({ variant = 'body', tone, level, style, ...rest }: Props): ReactNode {
+  const color = useColours()[tone ?? (variant === 'caption' || variant === 'overline' ? 'quiet' : 'text')];
+  const heading = level && ({ role: 'heading', 'aria-level': level } as const);
+  return <Text {...heading} {...rest} style={[textStyles[variant], { color }, style]} />;
+}

@@ -1,0 +1,6 @@
+import { AccessibilityInfo, type View } from 'react-native';
+
+/** Takes the screen reader to a sheet's new content. */
+export function enterDialog(content: View, _title: string): void {
+  AccessibilityInfo.sendAccessibilityEvent(content, 'focus');
+}

@@ -1,0 +1,8 @@
+import type { View } from 'react-native';
+
+/** Names the dialog, which the sheet library has no prop for, and puts the keyboard on its first choice. */
+export function enterDialog(content: View, title: string): void {
+  const element = content as unknown as HTMLElement;
+  element.closest('[aria-modal]')?.setAttribute('aria-label', title);
+  element.querySelector<HTMLElement>('button:not(:disabled), [tabindex="0"]')?.focus({ preventScroll: true });
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { space, useColours } from '../theme';
+import { Type } from '../Type';
+import type { RowAction } from './rowTypes';
+
+/** What a swipe uncovers. It fills with colour once letting go would act. */
+export function SwipePanel({
+  action,
+  side,
+  isArmed,
+}: {
+  action: RowAction;
+  side: 'left' | 'right';
+  isArmed: boolean;
+}): ReactNode {
+  const backgroundColor = useColours()[isArmed ? action.tone : (`${action.tone}Tint` as const)];
+  const ink = isArmed ? 'onBrand' : action.tone;
+  return (
+    <View aria-hidden style={[styles.panel, side === 'left' && styles.atEnd, { backgroundColor }]}>
+      <Icon name={action.icon} size={18} tone={ink} />
+      <Type variant="label" tone={ink}>
+        {action.label}
+      </Type>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    position: 'absolute',
+    inset: 0,
+    paddingHorizontal: space[12],
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space[4],
+  },
+  atEnd: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,11 @@
+import type { TextStyle } from 'react-native';
+
+/** Phones scale text by the system's setting themselves. */
+export const typeface = (family: string, size: number, lineHeight: number): TextStyle => ({
+  fontFamily: family,
+  fontSize: size,
+  lineHeight,
+});
+
+/** The splash screen stays up until the fonts are in. */
+export const WAIT_FOR_FONTS: boolean = true;

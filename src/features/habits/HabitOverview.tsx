@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { corner, space, styleHook } from '@/components/theme';
+import { Type } from '@/components/Type';
+import { dayFromNumber, firstDayOfWeek, lastDayOfWeek } from '@/domain/calendar';
+import { dotsBetween } from '@/domain/habits';
+import { longWeekday, shortWeekday } from '@/i18n/dates';
+import { habitWords } from '@/i18n/progress';
+import { usePlanner } from '@/state/plannerStore';
+import { useToday } from '@/state/todayStore';
+
+import { DotMark } from './DotMark';
+import { stateOf, type HabitSummary } from './habitSummary';
+
+/** A habit's name, its three figures and this week's dots. */
+export function HabitOverview({ summary }: { summary: HabitSummary }): ReactNode {
+  const styles = useStyles();
+  const { habit, score } = summary;
+  return (
+    <>
+      <View style={styles.top}>
+        <View style={[styles.swatch, { backgroundColor: habit.color }]} />
+        <View style={styles.words}>
+          <Type variant="name">{habit.name}</Type>
+          <Type variant="caption">
+            {habitWords.points}{' '}
+            <Type variant="caption" tone="text" testID="habit-points">
+              {score.points}
+            </Type>
+            {` · ${habitWords.best} `}
+            <Type variant="caption" tone="text" testID="habit-best">
+              {score.best}
+            </Type>
+          </Type>
+        </View>
+        <View style={styles.pill}>
+          <Icon name="flame" size={14} tone="amber" />
+          <Type variant="caption" tone="amber">
+            {habitWords.streak}
+          </Type>
+          <Type variant="label" tone="amber" testID="habit-streak">
+            {score.streak}
+          </Type>
+        </View>
+      </View>
+      <WeekDots summary={summary} />
+    </>
+  );
+}
+
+function WeekDots({ summary: { habit, dots, hasRepeat } }: { summary: HabitSummary }): ReactNode {
+  const styles = useStyles();
+  const today = useToday((state) => state.date);
+  const weekStart = usePlanner((state) => state.settings.weekStart);
+  const thisWeek = dotsBetween(dots, firstDayOfWeek(today, weekStart), lastDayOfWeek(today, weekStart));
+  if (thisWeek.length === 0)
+    return <Type variant="caption">{hasRepeat ? habitWords.nothingThisWeek : habitWords.noRepeat}</Type>;
+  return (
+    <View style={styles.strip}>
+      {thisWeek.map((dot, index) => {
+        const [day, state] = [dayFromNumber(dot.day), stateOf(dot, today)];
+        return (
+          <View
+            key={index}
+            role="img"
+            aria-label={habitWords.dot(longWeekday(day), habitWords.dotStatus[state])}
+            style={styles.day}
+          >
+            <DotMark state={state} colour={habit.color} size={20} />
+            <Type variant="tab" tone={day === today ? 'brand' : 'quiet'}>
+              {shortWeekday(day)}
+            </Type>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = styleHook((colours) => ({
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space[12] },
+  swatch: { width: 32, height: 32, borderRadius: corner.pill },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  pill: {
+    paddingHorizontal: space[8],
+    paddingVertical: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space[4],
+    borderRadius: corner.pill,
+    backgroundColor: colours.amberTint,
+  },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
+  day: { minWidth: 32, alignItems: 'center', gap: space[4] },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MenuRow } from '@/components/MenuRow';
+import { useSheet } from '@/components/sheetContext';
+import { space } from '@/components/theme';
+import { Type } from '@/components/Type';
+import { backupWords } from '@/i18n/settings';
+import { chooseImport, exportData, importData, useBackup } from '@/state/backupStore';
+import { useViewOnly } from '@/state/proStore';
+
+export function BackupRows(): ReactNode {
+  const present = useSheet();
+  const isViewOnly = useViewOnly();
+  const { message, isProblem } = useBackup();
+
+  async function offerImport(): Promise<void> {
+    const found = await chooseImport();
+    if (!found) return;
+    present({
+      title: backupWords.confirmTitle,
+      message: backupWords.contents(found.counts),
+      choices: [
+        { label: backupWords.confirm, icon: 'download-outline', onPress: () => void importData(found.records) },
+      ],
+    });
+  }
+
+  return (
+    <>
+      <MenuRow label={backupWords.export} icon="share-outline" endIcon={null} onPress={() => void exportData()} />
+      {!isViewOnly && (
+        <MenuRow label={backupWords.import} icon="download-outline" endIcon={null} onPress={() => void offerImport()} />
+      )}
+      <View role="status" aria-live="polite">
+        {message !== null && (
+          <Type variant="message" tone={isProblem ? 'red' : 'quiet'} style={styles.message}>
+            {message}
+          </Type>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: space[16], paddingBottom: space[16] } });

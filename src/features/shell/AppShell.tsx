@@ -1,0 +1,58 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router/stack';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FONT_ASSETS } from '@/components/fonts';
+import { SheetHost } from '@/components/SheetHost';
+import { COLOURS, SchemeContext } from '@/components/theme';
+import { WAIT_FOR_FONTS } from '@/components/typeface';
+import { applyAppearance } from '@/services/appearance';
+import { finishLaunch } from '@/state/launch';
+import { usePlanner } from '@/state/plannerStore';
+
+import { Notices } from './Notices';
+import { UndoBar } from './UndoBar';
+
+export function AppShell(): ReactNode {
+  const [hasFonts, fontError] = useFonts(FONT_ASSETS);
+  const phase = usePlanner(({ health }) => (health.phase === 'complete' ? 'ready' : health.phase));
+  const appearance = usePlanner((state) => state.settings.appearance);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const backgroundColor = COLOURS[scheme].page;
+  const { top, left, right } = useSafeAreaInsets();
+  const isDrawable = phase !== 'opening' && (hasFonts || fontError !== null || !WAIT_FOR_FONTS);
+  const isReady = isDrawable && phase === 'ready';
+
+  useEffect(() => {
+    if (!isDrawable) return;
+    applyAppearance(appearance);
+    void setBackgroundColorAsync(backgroundColor);
+    hideSplash();
+  }, [appearance, backgroundColor, isDrawable]);
+  useEffect(() => (isReady ? finishLaunch() : undefined), [isReady]);
+
+  if (!isDrawable) return null;
+  return (
+    <SchemeContext value={scheme}>
+      <GestureHandlerRootView
+        style={[styles.root, { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <SheetHost>
+          <Notices />
+          {isReady && <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />}
+          <UndoBar />
+        </SheetHost>
+      </GestureHandlerRootView>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

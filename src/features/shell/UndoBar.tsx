@@ -1,0 +1,79 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Tappable } from '@/components/Tappable';
+import {
+  COLUMN_WIDTH,
+  FLOATING_SHADOW,
+  ROW_HEIGHT,
+  TAB_BAR_HEIGHT,
+  corner,
+  space,
+  styleHook,
+} from '@/components/theme';
+import { Type } from '@/components/Type';
+import { useUndoKey } from '@/hooks/useUndoKey';
+import { commonWords } from '@/i18n/common';
+import { dismissAnnouncement, undo, useAnnouncement } from '@/state/changeStore';
+
+const SHOWN_MS = 8000;
+const IN_MS = 150;
+const OUT_MS = 200;
+
+export function UndoBar(): ReactNode {
+  const styles = useStyles();
+  const announcement = useAnnouncement((state) => state.current);
+  const bottom = useSafeAreaInsets().bottom + space[12] + TAB_BAR_HEIGHT + space[8];
+  const opacity = useSharedValue(0);
+  const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useUndoKey(undo);
+
+  useEffect(() => {
+    if (!announcement) return undefined;
+    AccessibilityInfo.announceForAccessibility(announcement.text);
+    opacity.set(withTiming(1, { duration: IN_MS }));
+    const shownFor = announcement.canUndo ? SHOWN_MS : SHOWN_MS / 2;
+    const timers = [
+      setTimeout(() => opacity.set(withTiming(0, { duration: OUT_MS })), shownFor),
+      setTimeout(dismissAnnouncement, shownFor + OUT_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [announcement, opacity]);
+
+  return (
+    // Always mounted, since a browser reads out only changes inside a status region that it already knows.
+    <Animated.View role="status" style={[styles.dock, { bottom }, fading]}>
+      {announcement && (
+        <View style={styles.bar}>
+          <Type variant="message" tone="onBar" numberOfLines={4} style={styles.text}>
+            {announcement.text}
+          </Type>
+          {announcement.canUndo && (
+            <Tappable aria-label={commonWords.undo} onPress={undo} style={styles.action}>
+              <Type variant="overline" tone="barAction">
+                {commonWords.undo}
+              </Type>
+            </Tappable>
+          )}
+        </View>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = styleHook((colours) => ({
+  dock: { position: 'absolute', left: space[12], right: space[12], alignItems: 'center', pointerEvents: 'box-none' },
+  bar: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - space[24],
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    borderRadius: corner.control,
+    backgroundColor: colours.bar,
+    boxShadow: FLOATING_SHADOW,
+  },
+  text: { flex: 1, alignSelf: 'center', marginHorizontal: space[16], marginVertical: space[8] },
+  action: { paddingHorizontal: space[16], justifyContent: 'center' },
+}));

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+
+import { Card } from '@/components/Card';
+import { CheckRow, type Checkable } from '@/components/rows/CheckRow';
+import { EntryLine } from '@/components/rows/EntryLine';
+import { RowWindow } from '@/components/rows/RowWindow';
+import { Section } from '@/components/Section';
+import type { Goal } from '@/domain/records';
+import { useRowPresence } from '@/hooks/useRowPresence';
+import { commonWords } from '@/i18n/common';
+import { goalWords } from '@/i18n/progress';
+import { remove } from '@/state/changeStore';
+import { addGoals, setGoalStatus } from '@/state/goalActions';
+import { useViewOnly } from '@/state/proStore';
+
+import { monthLabel } from './monthLabel';
+
+interface Props {
+  year: number;
+  month: number | null;
+  yearsGoals: readonly Goal[];
+}
+
+export function GoalSection({ year, month, yearsGoals }: Props): ReactNode {
+  const isViewOnly = useViewOnly();
+  const rows = useRowPresence(useMemo(() => yearsGoals.filter((goal) => goal.month === month), [month, yearsGoals]));
+  if (isViewOnly && rows.length === 0) return null;
+  return (
+    <Section title={monthLabel(month)}>
+      <Card holdsRows>
+        <RowWindow
+          rows={rows}
+          renderRow={({ id, item, phase }, measure) => (
+            <CheckRow
+              key={id}
+              item={item && describe(item)}
+              phase={phase}
+              isViewOnly={isViewOnly}
+              onLayout={measure && ((event) => measure(id, event))}
+            />
+          )}
+        />
+        {!isViewOnly && (
+          <EntryLine
+            label={goalWords.addIn(monthLabel(month))}
+            placeholder={goalWords.add}
+            onSave={(lines) => addGoals(year, month, lines)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const describe = (goal: Goal): Checkable => ({
+  text: goal.text,
+  status: goal.status,
+  setStatus: (status) => setGoalStatus(goal, status),
+  rightSwipe: {
+    label: commonWords.delete,
+    icon: 'trash',
+    tone: 'red',
+    shortcut: 'delete',
+    run: () => remove(goal, goal.text),
+  },
+  open: () => router.navigate(`/goal/${goal.id}`),
+  editLabel: goalWords.edit(goal.text),
+});

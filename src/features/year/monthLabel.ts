@@ -1,0 +1,4 @@
+import { monthName } from '@/i18n/dates';
+import { goalWords } from '@/i18n/progress';
+
+export const monthLabel = (month: number | null): string => (month === null ? goalWords.anyTime : monthName(month));

@@ -1,0 +1,2 @@
+/** Phones undo from the bar. */
+export function useUndoKey(_undo: () => void): void {}

@@ -1,0 +1,14 @@
+import { AppState } from 'react-native';
+
+export const isDesktop: boolean = false;
+
+/** Calls back when the app comes to the front (true) or leaves it (false). Returns a function that stops it. */
+export function onForegroundChange(listener: (isInFront: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+}
+
+export const isInFront = (): boolean => AppState.currentState !== 'background';
+
+/** A phone never evicts an app's storage. */
+export function askToKeepStorage(): void {}

@@ -1,0 +1,22 @@
+import { isComputer } from './deviceKind';
+
+export const isDesktop: boolean = isComputer({
+  userAgent: navigator.userAgent,
+  touchPoints: navigator.maxTouchPoints,
+  hasCoarsePointer: matchMedia('(pointer: coarse)').matches,
+});
+
+export const isInFront = (): boolean => document.visibilityState !== 'hidden';
+
+export function onForegroundChange(listener: (isInFront: boolean) => void): () => void {
+  const stop = new AbortController();
+  document.addEventListener('visibilitychange', () => listener(isInFront()), stop);
+  window.addEventListener('focus', () => listener(true), stop);
+  window.addEventListener('pagehide', () => listener(false), stop);
+  return () => stop.abort();
+}
+
+/** Without this, a browser that is short of space may clear the site's data. */
+export function askToKeepStorage(): void {
+  void navigator.storage.persist();
+}

@@ -1,0 +1,36 @@
+import { keepAppOffline } from '@/services/offlineApp';
+import { takeAccessKey } from '@/services/sync/accessKey';
+
+import { database } from './database';
+import { refreshPlanner } from './plannerStore';
+import { checkEntitlement, refreshPro } from './proStore';
+import { startSync } from './syncStore';
+import { useToday, watchClock } from './todayStore';
+import { refreshWeek } from './weekStore';
+
+/** Connects the stores to the database, and reads what the Week list needs. */
+export function launch(): Promise<void> {
+  takeAccessKey();
+  database.subscribe((kinds) => {
+    if (kinds.has('purchase')) refreshPro();
+    refreshWeek(kinds);
+    refreshPlanner(kinds);
+  });
+  useToday.subscribe(() => refreshWeek());
+  watchClock(refreshPro);
+  return database.open();
+}
+
+export const reopen = (): Promise<void> => database.open();
+
+/** Everything that can wait until the first screen is drawn. */
+export function finishLaunch(): void {
+  void checkEntitlement();
+  // A failure shows through the database's health.
+  database.loadHistory().then(startBackgroundWork, () => undefined);
+}
+
+function startBackgroundWork(): void {
+  startSync();
+  keepAppOffline();
+}

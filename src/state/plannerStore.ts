@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+
+import type { StorageHealth } from '@/data/database';
+import { habitsInOrder } from '@/domain/habits';
+import { DEFAULT_LIST, compareText, type Habit, type Kind, type List, type Settings } from '@/domain/records';
+
+import { catalog, database } from './database';
+
+/** What a task's row shows of other records. */
+export interface RowLabels {
+  /** Every list but the default one. */
+  listNames: ReadonlyMap<string, string>;
+  habitsBySeries: ReadonlyMap<string, Habit>;
+}
+
+interface PlannerState {
+  health: StorageHealth;
+  settings: Settings;
+  lists: List[];
+  habits: Habit[];
+  labels: RowLabels;
+  /** Rises with every change to a record. */
+  revision: number;
+}
+
+function readSmallRecords(): Pick<PlannerState, 'lists' | 'habits' | 'labels'> {
+  const lists = [...catalog.live.list.values()].sort((a, b) => a.sortOrder - b.sortOrder || compareText(a.id, b.id));
+  const habitsBySeries = new Map<string, Habit>();
+  for (const { id, habitId } of catalog.series.values()) {
+    const habit = catalog.live.habit.get(habitId ?? '');
+    if (habit) habitsBySeries.set(id, habit);
+  }
+  const listNames = new Map(lists.filter(({ id }) => id !== DEFAULT_LIST.id).map(({ id, name }) => [id, name]));
+  return { lists, habits: habitsInOrder(catalog), labels: { listNames, habitsBySeries } };
+}
+
+export const usePlanner = create<PlannerState>(() => ({
+  health: database.health,
+  settings: catalog.settings,
+  ...readSmallRecords(),
+  revision: 0,
+}));
+
+export function refreshPlanner(kinds: ReadonlySet<Kind>): void {
+  usePlanner.setState(({ revision }) => ({
+    health: database.health,
+    settings: catalog.settings,
+    ...((kinds.has('list') || kinds.has('habit') || kinds.has('rule')) && readSmallRecords()),
+    revision: revision + (kinds.size > 0 ? 1 : 0),
+  }));
+}

@@ -1,0 +1,66 @@
+import { create } from 'zustand';
+
+import type { Note } from '@/data/notes';
+import { stampAt } from '@/domain/calendar';
+import {
+  NO_ENTITLEMENT,
+  entitlementFrom,
+  entitlementSchema,
+  purchaseOf,
+  type Entitlement,
+  type Plan,
+} from '@/domain/entitlement';
+import { deviceLocale } from '@/i18n/dates';
+import type { Offer } from '@/services/billing/billing';
+import { createLocalBilling } from '@/services/billing/localBilling';
+import { isDesktop } from '@/services/device';
+import { launchOptions } from '@/services/launchOptions';
+
+import { catalog, database } from './database';
+
+export type StoreOutcome = 'unlocked' | 'cancelled' | 'failed' | 'unreachable' | 'nothingToRestore';
+
+const CACHED_ENTITLEMENT: Note<Entitlement> = {
+  name: 'entitlement',
+  schema: entitlementSchema,
+  initial: NO_ENTITLEMENT,
+};
+
+const billing = createLocalBilling({ database, locale: deviceLocale, simulation: launchOptions.storeSimulation });
+
+export const usePro = create<Omit<Entitlement, 'checkedAt'> & { isViewOnly: boolean }>(() => ({
+  ...NO_ENTITLEMENT,
+  isViewOnly: isDesktop,
+}));
+
+export const useViewOnly = (): boolean => usePro((state) => state.isViewOnly);
+
+export function refreshPro(): void {
+  const bought = [database.note(CACHED_ENTITLEMENT), ...catalog.live.purchase.values()];
+  const { isPro, plan, expiresAt } = entitlementFrom(bought, stampAt(Date.now()));
+  usePro.setState({ isPro, plan, expiresAt, isViewOnly: isDesktop && !isPro });
+}
+
+/** Caches the store's answer, and records the purchase so that sync takes it to the other devices. */
+function accept(entitlement: Entitlement): StoreOutcome {
+  const { plan, expiresAt } = entitlement;
+  if (plan !== 'none') {
+    database.setNote(CACHED_ENTITLEMENT, entitlement);
+    database.edit([purchaseOf(plan, expiresAt)].filter(({ id }) => !catalog.live.purchase.has(id)));
+  }
+  refreshPro();
+  return usePro.getState().isPro ? 'unlocked' : 'nothingToRestore';
+}
+
+const unreachable = (): 'unreachable' => 'unreachable';
+
+export const loadOffers = (): Promise<Offer[] | 'unreachable'> => billing.getOffers().catch(unreachable);
+
+export const checkEntitlement = (): Promise<StoreOutcome> => billing.getEntitlement().then(accept, unreachable);
+
+export const restorePurchases = (): Promise<StoreOutcome> => billing.restore().then(accept, unreachable);
+
+export const buy = (plan: Plan): Promise<StoreOutcome> =>
+  billing
+    .purchase(plan)
+    .then((result) => (result.outcome === 'purchased' ? accept(result.entitlement) : result.outcome), unreachable);

@@ -1,0 +1,67 @@
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
+import type { Kind, Task } from '@/domain/records';
+import { displayedWeek, projectSessions, type Projection } from '@/domain/sessions';
+import { buildWeek, tasksIn, weeksOnScreen, type DayPlan, type WeekView } from '@/domain/week';
+import { isInFront, onForegroundChange } from '@/services/device';
+
+import { catalog, database } from './database';
+import { useToday } from './todayStore';
+
+let projections: Projection[] = [];
+
+export const useWeek = create<WeekView>(() => buildWeek(catalog, projections, useToday.getState()));
+
+const startsOnScreen = (): string[] => weeksOnScreen(useToday.getState().date, catalog.settings.weekStart);
+
+/** Leave `kinds` out when the day has changed. Groups that did not change keep their identity, and so are not redrawn. */
+export function refreshWeek(kinds?: ReadonlySet<Kind>): void {
+  if (!kinds || kinds.has('rule') || kinds.has('week') || kinds.has('settings')) {
+    const known = new Map(projections.map(({ task }) => [task.id, task]));
+    projections = projectSessions(catalog, startsOnScreen()).map(({ task, day }) => ({
+      task: reuse(known.get(task.id), task),
+      day,
+    }));
+  } else if (!kinds.has('task')) return;
+
+  const next = buildWeek(catalog, projections, useToday.getState());
+  useWeek.setState((last) => ({
+    overdue: reuse(last.overdue, next.overdue),
+    days: reuseDays(last.days, next.days),
+    nextWeek: reuseDays(last.nextWeek, next.nextWeek),
+    clearedToday: reuse(last.clearedToday, next.clearedToday),
+    later: reuse(last.later, next.later),
+  }));
+}
+
+const reuse = <T>(last: T | undefined, next: T): T => (last !== undefined && shallow(last, next) ? last : next);
+
+const reuseDays = (last: DayPlan[], next: DayPlan[]): DayPlan[] =>
+  reuse(
+    last,
+    next.map((plan) => last.find(({ date, tasks }) => date === plan.date && shallow(tasks, plan.tasks)) ?? plan),
+  );
+
+/**
+ * Records each week that comes on screen, so that its sessions stay due. That is no edit, so view-only does it too.
+ * Returns a function that stops it.
+ */
+export function trackDisplayedWeeks(): () => void {
+  let noted = '';
+  function note(): void {
+    const starts = startsOnScreen();
+    if (!isInFront() || starts.join() === noted) return;
+    noted = starts.join();
+    database.edit(starts.map(displayedWeek).filter(({ id }) => !catalog.live.week.has(id)));
+  }
+  const stops = [useWeek.subscribe(note), onForegroundChange(note)];
+  note();
+  return () => stops.forEach((stop) => stop());
+}
+
+/** A stored task, or an untouched session on the Week list. */
+export const findTask = (id: string): Task | undefined =>
+  catalog.live.task.get(id) ?? tasksIn(useWeek.getState()).find((task) => task.id === id);
+
+export const untouchedSessions = (): Map<string, Task> => new Map(projections.map(({ task }) => [task.id, task]));
