@@ -58,6 +58,6 @@ const useStyles = styleHook((colours) => ({
     borderColor: colours.outline,
     backgroundColor: colours.card,
   },
-  roomy: { minWidth: '30%' },
+  roomy: { minWidth: '32%' },
   on: { borderColor: colours.brand, backgroundColor: colours.brand },
 }));

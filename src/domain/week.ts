@@ -18,8 +18,6 @@ export interface WeekView {
   later: Task[];
 }
 
-export const isOverdue = (task: Task, today: Day): boolean => task.status === 'open' && task.date < today;
-
 /** The first day of each week that the Week list displays. */
 export function weeksOnScreen(today: Day, weekStart: number): Day[] {
   const first = firstDayOfWeek(today, weekStart);

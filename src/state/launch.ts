@@ -1,5 +1,4 @@
 import { keepAppOffline } from '@/services/offlineApp';
-import { takeAccessKey } from '@/services/sync/accessKey';
 
 import { database } from './database';
 import { refreshPlanner } from './plannerStore';
@@ -10,7 +9,6 @@ import { refreshWeek } from './weekStore';
 
 /** Connects the stores to the database, and reads what the Week list needs. */
 export function launch(): Promise<void> {
-  takeAccessKey();
   database.subscribe((kinds) => {
     if (kinds.has('purchase')) refreshPro();
     refreshWeek(kinds);

@@ -5,7 +5,6 @@ import { SYNC_POSITION } from '@/data/notes';
 import type { Stamp } from '@/domain/calendar';
 import { onForegroundChange } from '@/services/device';
 import { launchOptions } from '@/services/launchOptions';
-import { onAccessKey } from '@/services/sync/accessKey';
 import { SyncEngine } from '@/services/sync/engine';
 import { connectToServer } from '@/services/sync/graphqlServer';
 import { SYNC_EVERY_MS, SyncScheduler, type SyncStatus } from '@/services/sync/scheduler';
@@ -61,7 +60,6 @@ let hasStarted = false;
 export function startSync(): void {
   if (!hasSyncServer || hasStarted) return;
   hasStarted = true;
-  onAccessKey(() => void syncNow());
   database.subscribe((kinds) => kinds.size > 0 && scheduler.soon());
   onForegroundChange((isInFront) => (isInFront || engine.hasWork()) && void syncNow());
   addNetworkStateListener(() => void syncNow());

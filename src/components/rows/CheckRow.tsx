@@ -77,7 +77,7 @@ export function CheckRow({ item, isViewOnly, ...frame }: Props): ReactNode {
         !isViewOnly && (
           <IconButton
             label={editLabel}
-            icon="pencil-outline"
+            icon="create-outline"
             onPress={() => mayPress() && item.open()}
             style={styles.edit}
           />

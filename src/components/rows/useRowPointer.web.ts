@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState, type FocusEvent, type KeyboardEvent, type PointerEvent } from 'react';
 import type { ViewProps } from 'react-native';
 
+import { claimSidewaysTouches } from './claimSidewaysTouches';
 import type { RowAction, UseRowPointer } from './rowTypes';
 
 const STOPS = '[data-row] [role="checkbox"], [data-entry]';
@@ -22,6 +23,8 @@ function passFocusOn(row: HTMLElement): void {
   if (!row.contains(focused) || !focused?.matches(':focus-visible')) return;
   if (!focusNeighbour(row, 1)) focusNeighbour(row, -1);
 }
+
+claimSidewaysTouches();
 
 export const useRowPointer: UseRowPointer = (row, actions, isLeaving) => {
   const [isHovered, setHovered] = useState(false);

@@ -93,7 +93,7 @@ function ListRow({
         <IconButton label={listWords.delete(list.name)} icon="trash-outline" onPress={() => void confirmDelete()} />
       )}
       {!isViewOnly && (
-        <IconButton label={listWords.rename(list.name)} icon="pencil-outline" onPress={() => setRenaming(true)} />
+        <IconButton label={listWords.rename(list.name)} icon="create-outline" onPress={() => setRenaming(true)} />
       )}
     </View>
   );

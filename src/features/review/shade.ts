@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import type { Colours } from '@/components/theme';
 
 /** Faint enough, even at its strongest, for a figure on top to keep its contrast. */
-export const SHADE_ALPHAS = ['1F', '3D', '66'] as const;
+export const SHADE_ALPHAS = ['2E', '4A', '66'] as const;
 
 export function shade(colours: Colours, ink: string, value: number, most: number): ViewStyle {
   const alpha = SHADE_ALPHAS[Math.ceil((value / most) * SHADE_ALPHAS.length) - 1];

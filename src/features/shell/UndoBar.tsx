@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,6 +15,7 @@ import {
   styleHook,
 } from '@/components/theme';
 import { Type } from '@/components/Type';
+import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useUndoKey } from '@/hooks/useUndoKey';
 import { commonWords } from '@/i18n/common';
 import { dismissAnnouncement, undo, useAnnouncement } from '@/state/changeStore';
@@ -25,7 +27,9 @@ const OUT_MS = 200;
 export function UndoBar(): ReactNode {
   const styles = useStyles();
   const announcement = useAnnouncement((state) => state.current);
-  const bottom = useSafeAreaInsets().bottom + space[12] + TAB_BAR_HEIGHT + space[8];
+  const isOverTabs = useSegments()[0] === '(tabs)';
+  const hasKeyboard = useKeyboardShown();
+  const bottom = useSafeAreaInsets().bottom + space[12] + (isOverTabs && !hasKeyboard ? TAB_BAR_HEIGHT + space[8] : 0);
   const opacity = useSharedValue(0);
   const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useUndoKey(undo);
@@ -46,7 +50,7 @@ export function UndoBar(): ReactNode {
     // Always mounted, since a browser reads out only changes inside a status region that it already knows.
     <Animated.View role="status" style={[styles.dock, { bottom }, fading]}>
       {announcement && (
-        <View style={styles.bar}>
+        <View style={[styles.bar, !announcement.canUndo && styles.passive]}>
           <Type variant="message" tone="onBar" numberOfLines={4} style={styles.text}>
             {announcement.text}
           </Type>
@@ -74,6 +78,7 @@ const useStyles = styleHook((colours) => ({
     backgroundColor: colours.bar,
     boxShadow: FLOATING_SHADOW,
   },
+  passive: { pointerEvents: 'none' },
   text: { flex: 1, alignSelf: 'center', marginHorizontal: space[16], marginVertical: space[8] },
   action: { paddingHorizontal: space[16], justifyContent: 'center' },
 }));

@@ -1,5 +1,2 @@
-// A one-person server listens only on its own computer, so a phone never gets its key.
-
+/** A one-person server listens only on its own computer, so a phone never gets its key. */
 export function takeAccessKey(): void {}
-
-export function onAccessKey(_listener: () => void): void {}

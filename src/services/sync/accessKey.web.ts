@@ -1,7 +1,6 @@
 import { writeSecret } from './secrets';
 
-/** Keeps the key from the address that a one-person server prints, and takes it out of sight of bookmarks and links. */
-export function takeAccessKey(address = location.href): boolean {
+function keepKeyFrom(address: string): boolean {
   const key = /^#key=([\w-]+)$/.exec(new URL(address).hash)?.[1];
   if (key === undefined) return false;
   void writeSecret('token', key);
@@ -9,7 +8,9 @@ export function takeAccessKey(address = location.href): boolean {
   return true;
 }
 
-/** For an address that is pasted into a window where the app is open already. */
-export function onAccessKey(listener: () => void): void {
-  window.addEventListener('hashchange', ({ newURL }) => takeAccessKey(newURL) && listener());
+/** Keeps the key from the address that a one-person server prints, and takes it out of sight of bookmarks and links. */
+export function takeAccessKey(): void {
+  keepKeyFrom(location.href);
+  // Pasted into a window where the app is already open, that address loads no page.
+  window.addEventListener('hashchange', ({ newURL }) => keepKeyFrom(newURL) && location.reload());
 }

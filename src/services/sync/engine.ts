@@ -7,9 +7,9 @@ import { checkRecord } from '@/domain/schema';
 import { isSchedule, schedulesLast } from '@/domain/sessions';
 import { BATCH_LIMIT, SyncRefusal, type Bookmark, type Reply, type SyncServer } from '@/domain/syncProtocol';
 
-import { plausibleStamp } from './stampCheck';
+import { clockError, plausibleStamp } from './stampCheck';
 
-/** A smaller difference is only the time that the reply took. */
+/** A smaller error is not worth a write. */
 const CLOCK_JITTER_MS = 1000;
 
 type Progress = (remaining: number) => void;
@@ -56,9 +56,10 @@ export class SyncEngine {
     if (this.unfinished?.from !== from) this.unfinished = { from, since: from, held: [] };
     const pull = this.unfinished;
     for (let remaining = Infinity; remaining > 0;) {
+      const askedAt = this.database.now();
       const reply = await this.server.pull({ ...this.bookmark(), since: pull.since });
       if (reply.rewound) return false;
-      const records = this.receive(reply);
+      const records = this.receive(reply, askedAt);
       this.merge(records.filter((record) => !isSchedule(record)));
       pull.held.push(...records.filter(isSchedule));
       pull.since = reply.since;
@@ -81,9 +82,10 @@ export class SyncEngine {
     const queue = schedulesLast(sendable.map(({ record }) => record));
     for (let start = 0; start < queue.length; start += BATCH_LIMIT) {
       const batch = queue.slice(start, start + BATCH_LIMIT);
+      const askedAt = this.database.now();
       const reply = await this.server.push(this.bookmark(), batch);
       if (reply.rewound) return false;
-      this.merge(this.receive(reply));
+      this.merge(this.receive(reply, askedAt));
       for (const { index } of reply.refused) if (batch[index]) this.refused.add(batch[index]);
       // A record edited since it was sent is another object, and stays queued.
       const acknowledged = batch.filter(
@@ -98,16 +100,13 @@ export class SyncEngine {
   }
 
   /** Takes the time from a reply, corrects the queue by it, and returns the reply's records. */
-  private receive({ serverTime, space, checkpoint, records }: Reply): PlannerRecord[] {
+  private receive({ serverTime, space, checkpoint, records }: Reply, askedAt: number): PlannerRecord[] {
     const { database } = this;
-    const serverNow = Date.parse(serverTime);
-    const reading = {
-      serverNow,
-      error: serverNow - database.now(),
-      lastReading: database.note(SYNC_POSITION).checkedAt,
-    };
+    const now = database.now();
+    const error = clockError(Date.parse(serverTime), askedAt, now);
+    const reading = { serverNow: now + error, error, lastReading: database.note(SYNC_POSITION).checkedAt };
     const corrected: Version[] = [];
-    const latest = stampAt(serverNow);
+    const latest = stampAt(reading.serverNow);
     for (const entry of database.ledger.queued()) {
       if (entry.follows === undefined && entry.record.updatedAt <= latest) continue;
       const updatedAt = plausibleStamp(entry, reading);
@@ -116,8 +115,7 @@ export class SyncEngine {
       else if (entry.follows !== undefined) corrected.push({ record: entry.record, queued: true });
     }
     database.store(corrected);
-    if (Math.abs(reading.error) > CLOCK_JITTER_MS)
-      database.setNote(CLOCK_OFFSET, database.note(CLOCK_OFFSET) + reading.error);
+    if (Math.abs(error) > CLOCK_JITTER_MS) database.setNote(CLOCK_OFFSET, database.note(CLOCK_OFFSET) + error);
     this.advance({ space, checkpoint, checkedAt: serverTime });
 
     return records.map((input) => {

@@ -2,7 +2,7 @@ import type { Entry } from '@/data/layout';
 import { stampAt, type Stamp } from '@/domain/calendar';
 
 /** Clocks that differ by less than this count as agreeing. */
-export const CLOCK_TOLERANCE_MS = 10_000;
+const CLOCK_TOLERANCE_MS = 10_000;
 
 export interface ClockReading {
   serverNow: number;
@@ -11,6 +11,13 @@ export interface ClockReading {
   /** How much the device's clock has turned out to be off since then. */
   error: number;
 }
+
+/**
+ * How far the device's clock is behind, by the least that the reply proves. The server read its clock somewhere
+ * between asking and hearing, which can be hours apart if the app was suspended.
+ */
+export const clockError = (serverTime: number, askedAt: number, heardAt: number): number =>
+  serverTime - Math.min(Math.max(serverTime, askedAt), heardAt);
 
 /** The stamp that a queued version should have, now that the server has told the time. */
 export function plausibleStamp({ record, follows }: Entry, { serverNow, lastReading, error }: ClockReading): Stamp {

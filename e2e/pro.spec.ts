@@ -1,0 +1,129 @@
+import { goal, habit, list, pro, rule, task } from '@/testing/builders';
+
+import { DESKTOP, dec, expect, test } from './support/app';
+
+const several = (count, make) => Array.from({ length: count }, (_, index) => make(`Number ${index + 1}`));
+const paywall = (page) => page.getByRole('heading', { name: 'Pro', exact: true });
+
+async function addHabit(app, name) {
+  await app.tab('Habits').tap();
+  await app.button('New habit').tap();
+  await app.field('Habit name').fill(name);
+  await app.button('Save').tap();
+}
+
+test('acceptance 7: an 11th list opens the Paywall, and goes through only after a purchase', async ({ app, page }) => {
+  await app.open({ records: several(9, list), path: '/lists' });
+  await app.field('New list').fill('Garden');
+  await app.button('Create').tap();
+  await expect(paywall(page)).toBeVisible();
+  await app.button('Back').tap();
+  await expect(app.button(/^Rename/)).toHaveCount(10);
+  await expect(app.field('New list')).toHaveValue('Garden');
+
+  await app.button('Create').tap();
+  await app.button(/^Lifetime/).tap();
+  await expect(app.button('Rename Garden')).toBeVisible();
+});
+
+test('acceptance 8: when Pro ends, six habits stay editable and a seventh opens the Paywall', async ({ app, page }) => {
+  await app.open({ records: several(5, habit) });
+  await addHabit(app, 'Sixth');
+  await app.button(/^Yearly/).tap();
+  await expect(app.figure('points')).toHaveCount(6);
+  expect(new URL(page.url()).pathname).toBe('/habits');
+
+  await app.resumeAt('2027-12-10T10:00:00');
+  await app.button(/Sixth/).tap();
+  await app.field('Habit name').fill('Still mine');
+  await app.button('Save').tap();
+  await expect(app.button(/Still mine/)).toBeVisible();
+  await expect(app.figure('points')).toHaveCount(6);
+  await addHabit(app, 'Seventh');
+  await expect(paywall(page)).toBeVisible();
+});
+
+test('unarchiving counts against the free limit', async ({ app, page }) => {
+  await app.open({ records: [...several(4, habit), habit('Old', { archived: true })], path: '/habits' });
+  await app.button(/^Archived/).tap();
+  await app.button(/^Old/).tap();
+  await app.button('Unarchive').tap();
+  await expect(paywall(page)).toBeVisible();
+});
+
+for (const [simulation, message] of [
+  ['cancelled', 'The purchase was cancelled.'],
+  ['failed', 'nothing was charged'],
+]) {
+  test(`a ${simulation} purchase leaves the Paywall open and says so`, async ({ app, page }) => {
+    await app.open({ path: `/review?simulate-store=${simulation}` });
+    await app.button('Unlock Pro').tap();
+    await app.button(/^Yearly/).tap();
+    await expect(page.getByRole('alert')).toContainText(message);
+    await app.button('Back').tap();
+    await expect(app.button('Unlock Pro')).toBeVisible();
+  });
+}
+
+test('an unreachable store asks to try again, and Pro stays', async ({ app, page, server }) => {
+  await app.open({ path: '/paywall' });
+  await app.button('Restore').tap();
+  await expect(page.getByRole('alert')).toHaveText('No active purchase was found.');
+  await app.button(/^Lifetime/).tap();
+  await expect(app.tab('Week')).toBeVisible();
+  await page.goto(`${server.origin}/settings?simulate-store=unreachable`);
+  await app.button('Restore purchases').tap();
+  await expect(app.text('The store can’t be reached')).toBeVisible();
+  await expect(app.text('Pro, for life')).toBeVisible();
+  await page.goto(`${server.origin}/paywall?simulate-store=unreachable`);
+  await expect(app.button('Try again')).toBeVisible();
+});
+
+test('a simulated expiry ends Pro while the app is open', async ({ app, page }) => {
+  await app.open({ path: '/review?simulate-store=expiry' });
+  await app.button('Unlock Pro').tap();
+  await app.button(/^Yearly/).tap();
+  await expect(app.text('Habits show here')).toBeVisible();
+  await page.clock.fastForward('02:00');
+  await expect(app.button('Unlock Pro')).toBeVisible();
+});
+
+test.describe('on desktop', () => {
+  test.use({ ...DESKTOP, viewport: { width: 420, height: 800 }, locale: 'de-DE' });
+
+  test('acceptance 12: free is view-only at any width, until a purchase', async ({ app, page }) => {
+    const records = [
+      task('A', dec(7)),
+      task('B', dec(8)),
+      rule('Gym', [4], dec(7)),
+      goal('Paint', 2026),
+      pro('2026-01-01T00:00:00.000Z'),
+    ];
+    await app.open({ records });
+    await app.expectDates('Gym', [dec(10)]);
+    await expect(app.box('A')).toBeDisabled();
+    await app.row('A').hover();
+    await page.keyboard.press('s');
+    const editControls = page.getByRole('textbox').or(app.button(/^(Skip|Move|Save|Delete|Edit|New habit|Import)/));
+    await expect(editControls).toHaveCount(0);
+    await app.openDetail('A');
+    await expect(editControls).toHaveCount(0);
+    await app.button('Back').click();
+    for (const tab of ['Habits', 'Year']) {
+      await app.tab(tab).click();
+      await expect(page.getByRole('heading', { name: tab })).toBeVisible();
+      await expect(editControls).toHaveCount(0);
+    }
+    await app.openSettings();
+    await expect(editControls).toHaveCount(0);
+    expect(JSON.parse(await app.exported()).tasks).toHaveLength(2);
+
+    await app.restart();
+    await app.button('Unlock Pro').click();
+    await expect(app.button(/^Yearly/)).toContainText('14,99 $');
+    await app.button(/^Yearly/).click();
+    await app.add(dec(9), 'Now editable');
+    await app.expectDay(dec(9), ['Now editable']);
+    await expect(app.button('Unlock Pro')).toBeHidden();
+  });
+});

@@ -1,0 +1,213 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '@playwright/test';
+
+import { DAY_MS, stampAt } from '@/domain/calendar';
+import { purge } from '@/domain/records';
+import { goal, habit, list, overdueTasks, pro, rule, session, settings, task, week } from '@/testing/builders';
+import { startProvider } from '@/testing/identityProvider';
+import { MemoryServer } from '@/testing/memoryServer';
+import { hasPostgres, startPostgres } from '@/testing/postgres';
+import { startServer } from '@/testing/realServer';
+
+import { START, bookmarkOf, clientOf, pullAll, pushFresh } from './client';
+
+const DAY = '2026-12-09';
+const daysAgo = (days) => stampAt(Date.now() - days * DAY_MS);
+
+for (const backend of ['the stand-in', 'SQLite', 'PostgreSQL']) {
+  test.describe(backend, () => {
+    test.skip(backend === 'PostgreSQL' && !hasPostgres, 'PostgreSQL is not installed.');
+    const isReal = backend !== 'the stand-in';
+    let provider;
+    let postgres;
+    let server;
+    let token;
+    let client;
+
+    test.beforeAll(async () => {
+      if (!isReal) return;
+      provider = await startProvider();
+      postgres = backend === 'PostgreSQL' ? await startPostgres() : null;
+      server = await startServer({ OIDC_PROVIDERS: provider.setting, DATABASE_URL: postgres?.url ?? '' });
+    });
+    test.afterAll(async () => {
+      await server?.stop();
+      postgres?.stop();
+      provider?.stop();
+    });
+    test.beforeEach(async () => {
+      token = await provider?.token({ sub: randomUUID() });
+      client = isReal ? clientOf(server, token) : new MemoryServer();
+    });
+
+    async function restart(signal) {
+      await server.stop(signal);
+      server = await startServer(server.settings);
+    }
+
+    test('every kind of record comes back as it was pushed', async () => {
+      const gym = rule('Gym', [1], DAY);
+      const odd = task("牛乳 😀 \u0000 '); DROP TABLE records; --", DAY);
+      const records = [
+        list('L'),
+        odd,
+        gym,
+        habit('H'),
+        goal('G', 2026),
+        settings({}),
+        week(DAY),
+        pro(),
+        purge(session(gym, DAY)),
+      ];
+      await pushFresh(client, records);
+      expect((await pullAll(client)).records).toEqual(records);
+    });
+
+    test('a pull goes by when the server got a record, not by its stamp', async () => {
+      await pushFresh(client, [task('Recent', DAY, { updatedAt: daysAgo(0) })]);
+      const { bookmark } = await pullAll(client);
+      const late = task('Written offline long ago', DAY);
+      await pushFresh(client, [late]);
+      const next = await pullAll(client, bookmark);
+      expect(next.records).toEqual([late]);
+      expect((await pullAll(client, next.bookmark)).records).toEqual([]);
+    });
+
+    test('the newest stamp wins, a tie leaves the stored copy, and the loser is told', async () => {
+      const stored = task('Stored', DAY, { updatedAt: daysAgo(2) });
+      await pushFresh(client, [stored]);
+      for (const updatedAt of [daysAgo(3), stored.updatedAt]) {
+        expect((await pushFresh(client, [{ ...stored, text: 'Loser', updatedAt }])).records).toEqual([stored]);
+      }
+      const newer = { ...stored, text: 'Newer', updatedAt: daysAgo(1) };
+      await pushFresh(client, [{ ...newer, text: 'Same batch', updatedAt: daysAgo(1.5) }, newer]);
+      expect((await pullAll(client)).records).toEqual([newer]);
+    });
+
+    test('a large pull comes in pages, each record once', async () => {
+      const records = overdueTasks(2000, DAY);
+      for (const start of [0, 1000]) await pushFresh(client, records.slice(start, start + 1000));
+      expect((await client.pull(START)).remaining).toBe(1000);
+      expect((await pullAll(client)).records).toEqual(records);
+    });
+
+    test('a push moves the bookmark on only for a device that had everything', async () => {
+      const { bookmark } = await pullAll(client);
+      const mine = await client.push(bookmark, [task('Mine', DAY)]);
+      expect((await pullAll(client, mine)).records).toEqual([]);
+      const behind = await client.push(bookmark, [task('Theirs', DAY)]);
+      expect((await pullAll(client, behind)).records).toHaveLength(2);
+    });
+
+    test('invalid records are reported, and the rest are stored', async () => {
+      const good = task('Good', DAY);
+      const { refused } = await pushFresh(client, [
+        task('', DAY),
+        good,
+        null,
+        task('Future', DAY, { updatedAt: daysAgo(-1) }),
+      ]);
+      expect(refused).toEqual([
+        { index: 0, field: 'text' },
+        { index: 2, field: 'kind' },
+        { index: 3, field: 'updatedAt' },
+      ]);
+      expect((await pullAll(client)).records).toEqual([good]);
+    });
+
+    test('an unknown checkpoint reads as a rewind, and another space is refused; neither writes', async () => {
+      const { bookmark } = await pullAll(client);
+      const unknown = { ...bookmark, checkpoint: randomUUID() };
+      expect((await client.pull(unknown)).rewound).toBe(true);
+      expect((await client.push(unknown, [task('A', DAY)])).rewound).toBe(true);
+      await expect(client.push({ ...bookmark, space: 'other' }, [task('A', DAY)])).rejects.toMatchObject({
+        reason: 'otherAccount',
+      });
+      expect((await pullAll(client)).records).toEqual([]);
+    });
+
+    test('the purge erases only deletes older than 30 days, which stay deleted', async () => {
+      const live = session(rule('Secret', [3], DAY), DAY, { updatedAt: daysAgo(40) });
+      const old = { ...live, updatedAt: daysAgo(31), deletedAt: daysAgo(31) };
+      const kept = [
+        task('Recent delete', DAY, { updatedAt: daysAgo(29), deletedAt: daysAgo(29) }),
+        task('Ancient', DAY),
+      ];
+      await pushFresh(client, [old, ...kept]);
+      await (isReal ? restart() : client.purgeOldDeletes());
+      const { id, updatedAt, deletedAt, ruleId, originalDate } = old;
+      const remnant = { kind: 'purged', was: 'task', id, updatedAt, deletedAt, ruleId, originalDate };
+      await expect.poll(async () => (await pullAll(client)).records).toEqual([remnant, ...kept]);
+      expect((await pushFresh(client, [live])).records).toEqual([remnant]);
+    });
+
+    if (!isReal) return;
+
+    test('one user never sees another’s records, even under the same id', async () => {
+      const mine = task('Mine', DAY);
+      await pushFresh(client, [mine]);
+      const other = clientOf(server, await provider.token({ sub: 'someone-else' }));
+      expect((await pullAll(other)).records).toEqual([]);
+      await pushFresh(other, [{ ...mine, text: 'Theirs', updatedAt: daysAgo(0) }]);
+      expect((await pullAll(client)).records).toEqual([mine]);
+    });
+
+    test('with two servers on one database, a device that pulls during their pushes misses nothing', async () => {
+      const twin = await startServer({ ...server.settings, PORT: '0' });
+      let { bookmark } = await pullAll(client);
+      let isPushing = true;
+      const writers = [client, clientOf(twin, token), client, clientOf(twin, token)];
+      const pushes = Promise.all(
+        writers.map(async (writer) => {
+          for (let round = 0; round < 15; round += 1) await writer.push(bookmark, overdueTasks(20, DAY));
+        }),
+      ).finally(() => (isPushing = false));
+      const seen = new Set();
+      for (let isLast = false; !isLast;) {
+        isLast = !isPushing;
+        const pulled = await pullAll(client, bookmark);
+        pulled.records.forEach(({ id }) => seen.add(id));
+        bookmark = pulled.bookmark;
+        await new Promise((resolve) => setTimeout(resolve, 10));
+      }
+      await pushes;
+      await twin.stop();
+      expect(seen.size).toBe(4 * 15 * 20);
+    });
+
+    test('killing the server mid-push loses nothing that it acknowledged', async () => {
+      let { bookmark } = await pullAll(client);
+      const acknowledged = [];
+      let killed;
+      await expect(async () => {
+        for (let round = 0; round < 200; round += 1) {
+          const batch = overdueTasks(500, DAY);
+          if (round === 4) setTimeout(() => (killed = server.stop('SIGKILL')), 15);
+          bookmark = bookmarkOf(await client.push(bookmark, batch));
+          acknowledged.push(...batch);
+        }
+      }).rejects.toThrow();
+      await killed;
+      await restart();
+      const { records } = await pullAll(client, { ...bookmark, since: null });
+      expect(records.slice(0, acknowledged.length)).toEqual(acknowledged);
+      expect(records.length % 500).toBe(0);
+    });
+
+    if (backend !== 'PostgreSQL') return;
+
+    test('a database outage reads as unavailable, logs no text or token, and passes', async () => {
+      const { bookmark } = await pullAll(client);
+      postgres.stop();
+      await expect(client.push(bookmark, [task('Private words', DAY)])).rejects.toMatchObject({
+        response: { status: 503 },
+      });
+      expect((await fetch(`${server.origin}/health`)).status).toBe(503);
+      postgres.start();
+      expect((await fetch(`${server.origin}/health`)).status).toBe(200);
+      expect(server.output()).toContain('A sync request failed');
+      expect(server.output()).not.toMatch(new RegExp(`Private words|${token.slice(-20)}`));
+    });
+  });
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import { Ledger } from '@/data/ledger';
+import { stampAt, todayAt } from '@/domain/calendar';
+import { deleteTask, formFor, reviseTask } from '@/domain/repeats';
+import { displayedWeek, projectSessions } from '@/domain/sessions';
+import { moveTasks, newTasks, withStatus } from '@/domain/tasks';
+import { buildWeek, tasksIn, weeksOnScreen } from '@/domain/week';
+
+/** Uses the planning rules as the screens do, over a database or anything with its `catalog` and `edit`. */
+export class Planner {
+  constructor(
+    public store,
+    private readonly now,
+    private readonly zone = 'utc',
+    private readonly newId = randomUUID,
+  ) {}
+
+  get catalog() {
+    return this.store.catalog;
+  }
+
+  get context() {
+    return {
+      catalog: this.catalog,
+      today: todayAt(this.now(), this.zone).date,
+      now: stampAt(this.now()),
+      newId: this.newId,
+    };
+  }
+
+  /** Displays the Week list. */
+  look() {
+    const starts = weeksOnScreen(this.context.today, this.catalog.settings.weekStart);
+    this.store.edit(starts.map(displayedWeek).filter(({ id }) => !this.catalog.live.week.has(id)));
+    return buildWeek(this.catalog, projectSessions(this.catalog, starts), todayAt(this.now(), this.zone));
+  }
+
+  rows = () => tasksIn(this.look());
+  on = (date) => this.rows().find((row) => row.date === date);
+  /** Rows as "day-of-month text". */
+  brief = () => this.rows().map(({ date, text }) => `${Number(date.slice(8))} ${text}`);
+
+  add = (date, text) => this.save(newTasks(this.context, date, [text]));
+  setStatus = (task, status) => this.save([withStatus(this.context, task, status)]);
+  move = (task, date) => this.save(moveTasks(this.context, [task], date));
+  revise = (task, change, scope = 'future') =>
+    this.save(reviseTask(this.context, task, { ...formFor(this.catalog, task), ...change }, scope));
+  remove = (task, scope = 'only') => this.save(deleteTask(this.context, task, scope));
+
+  save(records) {
+    this.store.edit(records);
+    return records;
+  }
+}
+
+/** A planner with no storage, on a clock that `goTo` moves. */
+export function plannerOn(date, records = [], zone = 'utc') {
+  let now = typeof date === 'string' ? Date.parse(`${date}T12:00:00Z`) : date;
+  const ledger = new Ledger();
+  ledger.absorb(records.map((record) => ({ record, revision: 1, queued: false })));
+  const store = {
+    ledger,
+    catalog: ledger.catalog,
+    edit: (edited) => ledger.absorb(edited.map((record) => ledger.entryForEdit(record, now))),
+  };
+  return Object.assign(new Planner(store, () => now, zone), { goTo: (day) => (now = Date.parse(`${day}T12:00:00Z`)) });
+}
