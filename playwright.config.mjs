@@ -5,7 +5,12 @@ import { chromiumOnPath } from './scripts/chromium.mjs';
 export default defineConfig({
   outputDir: '.cache/playwright',
   forbidOnly: true,
-  use: { launchOptions: { executablePath: chromiumOnPath }, locale: 'en-GB', timezoneId: 'Europe/London', actionTimeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: chromiumOnPath },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 15_000,
+  },
   reporter: [['list'], ['json', { outputFile: '.cache/playwright.json' }]],
   timeout: 90_000,
   expect: { timeout: 10_000 },

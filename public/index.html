@@ -45,8 +45,10 @@
       [data-entry] {
         border-radius: 10px;
       }
-      /* Keeps a focused control clear of the floating bars. */
       main > div {
+        /* As a flex container, the scroller lays the whole page out again for each tick. */
+        display: block !important;
+        /* Keeps a focused control clear of the floating bars. */
         scroll-padding-bottom: min(152px, 25vh);
       }
       textarea {

@@ -186,9 +186,9 @@ export class Database {
       }
       if (key.startsWith(NOTE)) this.notes.set(key, text);
       if (!key.startsWith(JOURNAL) && !key.startsWith(HEAD)) continue;
-      const { entries, slots, damaged } = decode(text);
+      const { entries, outline, damaged } = decode(text);
       arrivals.push(entries);
-      this.catalog.expectSlots(slots);
+      if (outline) this.catalog.outlines.push(outline);
       if (damaged) this.noteDamage();
       if (key.startsWith(JOURNAL)) this.unfolded += 1;
       else if (damaged) this.shelvesToRewrite.add(key.slice(HEAD.length));
@@ -205,7 +205,7 @@ export class Database {
       if (damaged) this.noteDamage();
       if (damaged || (text !== undefined) !== this.soundHeads.has(name)) this.shelvesToRewrite.add(name);
     }
-    this.catalog.forgetExpectedSlots();
+    this.catalog.outlines = [];
     this.report({ phase: 'complete' });
     this.purgeOldDeletes();
     // Pulling everything again brings back whatever the server has of the damaged part.

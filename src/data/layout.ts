@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { dayNumber, type Day } from '@/domain/calendar';
-import { holdsSlot, isCurrent } from '@/domain/catalog';
+import { addDays, dayNumber, type Day } from '@/domain/calendar';
+import { holdsSlot, isCurrent, type HistoryOutline } from '@/domain/catalog';
 import { keyOf, type PlannerRecord } from '@/domain/records';
 import { recordSchema } from '@/domain/schema';
 
@@ -40,29 +40,35 @@ const entrySchema = v.object({
 });
 export type Entry = v.InferOutput<typeof entrySchema>;
 
+// These only ever index an array, so checking all 25,000 would slow launch for nothing.
+const dayNumbers = v.custom<number[]>(Array.isArray);
+
 const valueSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ entries: v.array(v.unknown()), slots: v.optional(v.record(v.string(), v.array(v.number())), {}) }),
+  v.object({
+    entries: v.array(v.unknown()),
+    outline: v.optional(v.object({ sessions: v.record(v.string(), dayNumbers), weeks: v.array(v.number()) })),
+  }),
 );
 
 export interface Contents {
   entries: Entry[];
-  /** In a head: the days, by series, of the sessions that it leaves on the shelf. */
-  slots: Record<string, number[]>;
+  /** In a head: what it leaves on the shelf. */
+  outline?: HistoryOutline;
   damaged: boolean;
 }
 
 /** Reads whatever is sound in a journal value, a head or a shelf. */
 export function decode(text: string | undefined): Contents {
   const value = v.safeParse(valueSchema, text);
-  if (!value.success) return { entries: [], slots: {}, damaged: text !== undefined };
+  if (!value.success) return { entries: [], damaged: text !== undefined };
   const entries: Entry[] = [];
   for (const input of value.output.entries) {
     const entry = v.safeParse(entrySchema, input, { abortEarly: true });
     if (entry.success) entries.push(entry.output);
   }
-  return { entries, slots: value.output.slots, damaged: entries.length < value.output.entries.length };
+  return { entries, outline: value.output.outline, damaged: entries.length < value.output.entries.length };
 }
 
 export const encode = (entries: readonly Entry[]): string => JSON.stringify({ entries });
@@ -70,21 +76,24 @@ export const encode = (entries: readonly Entry[]): string => JSON.stringify({ en
 /** The part of a shelf that the Week list needs. */
 export function encodeHead(shelf: readonly Entry[], horizon: Day): string {
   const entries: Entry[] = [];
-  const slots = new Map<string, number[]>();
+  const sessions = new Map<string, number[]>();
+  const weeks: number[] = [];
   for (const entry of shelf) {
     const { record } = entry;
     if (isNeededAtLaunch(record, horizon)) entries.push(entry);
+    else if (record.kind === 'week') weeks.push(dayNumber(record.startDate));
     else if (holdsSlot(record)) {
-      const days = slots.get(record.ruleId) ?? [];
+      const days = sessions.get(record.ruleId) ?? [];
       days.push(dayNumber(record.originalDate));
-      slots.set(record.ruleId, days);
+      sessions.set(record.ruleId, days);
     }
   }
-  return JSON.stringify({ entries, slots: Object.fromEntries(slots) });
+  return JSON.stringify({ entries, outline: { sessions: Object.fromEntries(sessions), weeks } });
 }
 
 function isNeededAtLaunch(record: PlannerRecord, horizon: Day): boolean {
   if (record.kind === 'task') return isCurrent(record, horizon);
+  if (record.kind === 'week') return addDays(record.startDate, 6) >= horizon;
   return record.kind === 'purged' ? record.was === 'rule' : record.kind !== 'goal';
 }
 

@@ -27,6 +27,14 @@ export const horizonFor = (today: Day): Day => addDays(today, -2);
 export const isCurrent = (task: Task, horizon: Day): boolean =>
   task.deletedAt === null && (task.status === 'open' || task.date >= horizon || (task.clearedAt ?? '') >= horizon);
 
+/** What projecting sessions needs to know of records that are not loaded, in day numbers. */
+export interface HistoryOutline {
+  /** The original days of stored sessions, by series. */
+  sessions: Record<string, number[]>;
+  /** The first days of displayed weeks. */
+  weeks: number[];
+}
+
 const newestFirst = (a: SlotHolder, b: SlotHolder): number =>
   compareText(b.updatedAt, a.updatedAt) || compareText(a.id, b.id);
 
@@ -44,8 +52,9 @@ export class Catalog {
     purchase: new Map(),
   };
   readonly deletedRuleIds = new Set<string>();
+  /** Stands in for the history until that has loaded. */
+  outlines: HistoryOutline[] = [];
 
-  private readonly expectedSlots = new Map<string, Set<number>>();
   private readonly slots = new Map<string, Map<number, SlotHolder[]>>();
   private current: { horizon: Day; tasks: Map<string, Task> } | null = null;
   private groupedSeries: Map<string, Series> | null = null;
@@ -87,25 +96,22 @@ export class Catalog {
     return this.current.tasks.values();
   }
 
-  /** Notes the days, by series, whose sessions are stored but not loaded yet, so that they are not projected. */
-  expectSlots(slots: Record<string, readonly number[]>): void {
-    for (const [seriesId, days] of Object.entries(slots)) {
-      const expected = this.expectedSlots.get(seriesId) ?? new Set<number>();
-      for (const day of days) expected.add(day);
-      this.expectedSlots.set(seriesId, expected);
-    }
-  }
-
-  forgetExpectedSlots(): void {
-    this.expectedSlots.clear();
-  }
-
   holderOf(seriesId: string, day: number): SlotHolder | undefined {
     return this.slots.get(seriesId)?.get(day)?.[0];
   }
 
-  isSlotTaken(seriesId: string, day: number): boolean {
-    return this.holderOf(seriesId, day) !== undefined || (this.expectedSlots.get(seriesId)?.has(day) ?? false);
+  /** The original days of a series' stored sessions, deleted ones too. A day may come more than once. */
+  takenDays(seriesId: string): number[] {
+    const loaded = [...(this.slots.get(seriesId)?.keys() ?? [])];
+    return loaded.concat(
+      ...this.outlines.map(({ sessions }) => (Object.hasOwn(sessions, seriesId) && sessions[seriesId]) || []),
+    );
+  }
+
+  /** The first day of each week ever displayed. */
+  displayedWeeks(): number[] {
+    const loaded = Array.from(this.live.week.values(), ({ startDate }) => dayNumber(startDate));
+    return loaded.concat(...this.outlines.map(({ weeks }) => weeks));
   }
 
   forEachStoredSession(seriesId: string, visit: (task: Task, originalDay: number) => void): void {
@@ -128,6 +134,9 @@ export class Catalog {
   private editSlot({ ruleId, originalDate }: SlotHolder, edit: (holders: SlotHolder[]) => SlotHolder[]): void {
     const days = this.slots.get(ruleId) ?? new Map<number, SlotHolder[]>();
     const day = dayNumber(originalDate);
-    this.slots.set(ruleId, days.set(day, edit(days.get(day) ?? [])));
+    const holders = edit(days.get(day) ?? []);
+    if (holders.length > 0) days.set(day, holders);
+    else days.delete(day);
+    this.slots.set(ruleId, days);
   }
 }

@@ -1,8 +1,8 @@
 import { dayNumber, weekStartNumber, type Day } from './calendar';
 import type { Catalog } from './catalog';
 import { compareText, type Habit, type Status } from './records';
-import { forEachScheduledDay, type Series } from './series';
-import { isUnscheduled } from './sessions';
+import type { Series } from './series';
+import { forEachVacantSession, isUnscheduled } from './sessions';
 
 export const HABIT_COLOURS = {
   blue: '#3F83C0',
@@ -40,9 +40,11 @@ export function dotsOf(catalog: Catalog, habitId: string, through: Day): Dot[] {
       const day = task.date === task.originalDate ? originalDay : dayNumber(task.date);
       if (!isUnscheduled(catalog, task)) dots.push({ day, originalDay, status: task.status });
     });
-    forEachScheduledDay(series, -Infinity, dayNumber(through), (day) => {
-      if (!catalog.isSlotTaken(series.id, day)) dots.push({ day, originalDay: day, status: 'open' });
-    });
+    const first = Math.min(...series.rules.map(({ startDate }) => dayNumber(startDate)));
+    const everyDay = new Uint8Array(Math.max(0, dayNumber(through) - first + 1)).fill(1);
+    forEachVacantSession(catalog, series, first, everyDay, (day) =>
+      dots.push({ day, originalDay: day, status: 'open' }),
+    );
   }
   return dots.sort((a, b) => a.day - b.day || a.originalDay - b.originalDay);
 }

@@ -43,7 +43,7 @@ const sortOrder = v.pipe(v.number(), v.safeInteger());
 const status = v.picklist(['open', 'done', 'skipped']);
 const common = { id, updatedAt: stamp, deletedAt: orNull(stamp) };
 
-export const recordSchemas = {
+const recordSchemas = {
   list: v.object({ kind: v.literal('list'), ...common, name: words(LIST_NAME_LIMIT), sortOrder, createdAt: stamp }),
   task: v.object({
     kind: v.literal('task'),
@@ -113,9 +113,12 @@ export const recordSchemas = {
   }),
 };
 
-export const recordSchema = v.variant('kind', Object.values(recordSchemas));
+export type PlannerRecord = v.InferOutput<(typeof recordSchemas)[keyof typeof recordSchemas]>;
 
-export type PlannerRecord = v.InferOutput<typeof recordSchema>;
+const schemaByKind = new Map<unknown, v.GenericSchema<unknown, PlannerRecord>>(Object.entries(recordSchemas));
+
+// Looked up by kind, since a variant would try the kinds in turn for each of 40,000 records.
+export const recordSchema = v.lazy((input) => schemaByKind.get(Object(input).kind) ?? v.never());
 
 /** The record, or the name of the first field that is wrong with it. */
 export function checkRecord(input: unknown): { record: PlannerRecord } | { badField: string } {

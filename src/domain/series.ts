@@ -1,4 +1,4 @@
-import { dayNumber, weekdayOfNumber, type Day } from './calendar';
+import type { Day } from './calendar';
 import { compareText, type RepeatRule } from './records';
 
 /** One repeating task through all its changes. Each change appends a rule, and the latest rule to cover a day wins. */
@@ -21,21 +21,3 @@ export function groupIntoSeries(rules: Iterable<RepeatRule>): Map<string, Series
 
 export const ruleOn = (series: Series, day: Day): RepeatRule | undefined =>
   series.rules.filter((rule) => rule.startDate <= day && (rule.endDate === null || day <= rule.endDate)).at(-1);
-
-/** Calls `visit` for each scheduled day from `first` to `last`, which are day numbers. */
-export function forEachScheduledDay(
-  series: Series,
-  first: number,
-  last: number,
-  visit: (day: number, rule: RepeatRule) => void,
-): void {
-  const start = Math.max(first, Math.min(...series.rules.map((rule) => dayNumber(rule.startDate))));
-  const governing = new Array<RepeatRule | undefined>(Math.max(0, last - start + 1));
-  for (const rule of series.rules) {
-    const end = rule.endDate === null ? last : dayNumber(rule.endDate);
-    governing.fill(rule, Math.max(0, dayNumber(rule.startDate) - start), Math.max(0, end - start + 1));
-  }
-  governing.forEach((rule, offset) => {
-    if (rule?.weekdays.includes(weekdayOfNumber(start + offset))) visit(start + offset, rule);
-  });
-}

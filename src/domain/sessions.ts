@@ -1,7 +1,7 @@
-import { dayFromNumber, dayNumber, weekdayOf, type Day } from './calendar';
+import { dayFromNumber, dayNumber, weekdayOf, weekdayOfNumber, type Day } from './calendar';
 import type { Catalog } from './catalog';
 import { UNSTAMPED, idNamed, type PlannerRecord, type RecordOf, type RepeatRule, type Task } from './records';
-import { forEachScheduledDay, ruleOn } from './series';
+import { ruleOn, type Series } from './series';
 
 export type Session = Task & { ruleId: string; originalDate: Day };
 
@@ -41,20 +41,44 @@ export interface Projection {
 /** The untouched sessions of every week ever displayed, and of the weeks now on screen. */
 export function projectSessions(catalog: Catalog, weeksOnScreen: readonly Day[]): Projection[] {
   if (catalog.series.size === 0) return [];
-  const starts = [...weeksOnScreen, ...Array.from(catalog.live.week.values(), (week) => week.startDate)].map(dayNumber);
+  const starts = catalog.displayedWeeks().concat(weeksOnScreen.map(dayNumber));
   const first = Math.min(...starts);
   const displayed = new Uint8Array(Math.max(...starts) + 7 - first);
   for (const start of starts) displayed.fill(1, start - first, start - first + 7);
 
   const projections: Projection[] = [];
   for (const series of catalog.series.values()) {
-    forEachScheduledDay(series, first, first + displayed.length - 1, (day, rule) => {
-      if (displayed[day - first] && !catalog.isSlotTaken(series.id, day)) {
-        projections.push({ task: sessionOn(dayFromNumber(day), rule), day });
-      }
-    });
+    forEachVacantSession(catalog, series, first, displayed, (day, rule) =>
+      projections.push({ task: sessionOn(dayFromNumber(day), rule), day }),
+    );
   }
   return projections;
+}
+
+/**
+ * Visits each day that a series schedules and no stored session holds. `wanted` has a 1 for each day to look at,
+ * counted from the day number `first`. This spans ten years at launch, so it sticks to plain loops over numbers.
+ */
+export function forEachVacantSession(
+  catalog: Catalog,
+  series: Series,
+  first: number,
+  wanted: Uint8Array,
+  visit: (day: number, rule: RepeatRule) => void,
+): void {
+  const vacant = wanted.slice();
+  for (const day of catalog.takenDays(series.id)) vacant[day - first] = 0;
+  // Latest first, and each rule takes its days away from the ones before it.
+  for (const rule of [...series.rules].reverse()) {
+    const start = Math.max(0, dayNumber(rule.startDate) - first);
+    const end =
+      rule.endDate === null ? vacant.length : Math.min(vacant.length, Math.max(0, dayNumber(rule.endDate) - first + 1));
+    for (const weekday of new Set(rule.weekdays)) {
+      const lead = (weekday - weekdayOfNumber(first + start) + 7) % 7;
+      for (let index = start + lead; index < end; index += 7) if (vacant[index]) visit(first + index, rule);
+    }
+    vacant.fill(0, start, end);
+  }
 }
 
 function sessionOn(date: Day, rule: RepeatRule): Session {

@@ -43,7 +43,7 @@ export function buildWeek(catalog: Catalog, projections: readonly Projection[], 
   const stored = Array.from(catalog.currentTasks(today.date)).filter((task) => isShown(catalog, task));
   const projected = projections
     .filter(({ task }) => task.date < today.date || onScreen.has(task.date))
-    .filter(({ task, day }) => !catalog.isSlotTaken(task.ruleId, day))
+    .filter(({ task, day }) => !catalog.holderOf(task.ruleId, day))
     .map(({ task }) => task);
 
   for (const task of stored.concat(projected).sort(inListOrder)) {

@@ -2,4 +2,7 @@
 
 export function watchBrowserHistory(): void {}
 
-export const guardBrowserHistory = (_mayMove: (toPath: string) => boolean): (() => void) => () => undefined;
+export const guardBrowserHistory =
+  (_mayMove: (toPath: string) => boolean): (() => void) =>
+  () =>
+    undefined;

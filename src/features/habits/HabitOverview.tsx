@@ -11,7 +11,7 @@ import { habitWords } from '@/i18n/progress';
 import { usePlanner } from '@/state/plannerStore';
 import { useToday } from '@/state/todayStore';
 
-import { DotMark } from './DotMark';
+import { Dots } from './Dots';
 import { stateOf, type HabitSummary } from './habitSummary';
 
 /** A habit's name, its three figures and this week's dots. */
@@ -68,7 +68,7 @@ function WeekDots({ summary: { habit, dots, hasRepeat } }: { summary: HabitSumma
             aria-label={habitWords.dot(longWeekday(day), habitWords.dotStatus[state])}
             style={styles.day}
           >
-            <DotMark state={state} colour={habit.color} size={20} />
+            <Dots states={[state]} colour={habit.color} size={20} />
             <Type variant="tab" tone={day === today ? 'brand' : 'quiet'}>
               {shortWeekday(day)}
             </Type>

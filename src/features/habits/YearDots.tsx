@@ -1,9 +1,9 @@
 import { memo, useState, type ReactNode } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { YearStepper } from '@/components/Stepper';
-import { COLUMN_WIDTH, space, styleHook } from '@/components/theme';
+import { COLUMN_WIDTH, space } from '@/components/theme';
 import { Type } from '@/components/Type';
 import { MONTHS, dayNumber, firstOfMonth, yearOf } from '@/domain/calendar';
 import type { Dot } from '@/domain/habits';
@@ -11,7 +11,7 @@ import { monthName } from '@/i18n/dates';
 import { habitWords } from '@/i18n/progress';
 import { useToday } from '@/state/todayStore';
 
-import { DotMark } from './DotMark';
+import { Dots } from './Dots';
 import { stateOf, type DotState, type HabitSummary } from './habitSummary';
 
 /** The page's and the card's padding, and the month labels. */
@@ -19,7 +19,6 @@ const RESERVED_WIDTH = 104;
 
 /** A row for each month and a place for each day. Where a day has two sessions, a tick shows. */
 export const YearDots = memo(function YearDots({ summary: { habit, dots } }: { summary: HabitSummary }): ReactNode {
-  const styles = useStyles();
   const today = useToday((state) => state.date);
   const [year, setYear] = useState(yearOf(today));
   const pitch = Math.floor((Math.min(useWindowDimensions().width, COLUMN_WIDTH) - RESERVED_WIDTH) / 31);
@@ -31,6 +30,9 @@ export const YearDots = memo(function YearDots({ summary: { habit, dots } }: { s
     const inMonth = dots.filter(({ day }) => day >= first && day < first + length);
     const byDay = new Map<number, Dot>();
     for (const dot of inMonth) if (byDay.get(dot.day)?.status !== 'done') byDay.set(dot.day, dot);
+    const states = Array.from({ length }, (_, index) => byDay.get(first + index)).map((dot) =>
+      dot ? stateOf(dot, today) : null,
+    );
     const done = inMonth.filter(({ status }) => status === 'done').length;
     return (
       <View
@@ -42,15 +44,8 @@ export const YearDots = memo(function YearDots({ summary: { habit, dots } }: { s
         <Type variant="tab" tone="quiet" numberOfLines={1} style={styles.label}>
           {monthName(month, 'short')}
         </Type>
-        <View style={[styles.days, { width: pitch * 31, height: size, gap: pitch - size }]}>
-          {Array.from({ length }, (_, index) => {
-            const dot = byDay.get(first + index);
-            return dot ? (
-              <DotMark key={index} state={stateOf(dot, today)} colour={habit.color} size={size} />
-            ) : (
-              <View key={index} style={[styles.blank, { width: size }]} />
-            );
-          })}
+        <View style={{ width: pitch * 31 }}>
+          <Dots states={states} colour={habit.color} size={size} pitch={pitch} />
         </View>
       </View>
     );
@@ -64,7 +59,7 @@ export const YearDots = memo(function YearDots({ summary: { habit, dots } }: { s
         <View style={styles.legend}>
           {(Object.keys(habitWords.dotStatus) as DotState[]).map((state) => (
             <View key={state} style={styles.key}>
-              <DotMark state={state} colour={habit.color} size={10} />
+              <Dots states={[state]} colour={habit.color} size={10} />
               <Type variant="caption">{habitWords.dotStatus[state]}</Type>
             </View>
           ))}
@@ -74,12 +69,10 @@ export const YearDots = memo(function YearDots({ summary: { habit, dots } }: { s
   );
 });
 
-const useStyles = styleHook((colours) => ({
+const styles = StyleSheet.create({
   card: { marginTop: space[8], gap: space[4] },
   month: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   label: { flexGrow: 1 },
-  days: { flexDirection: 'row' },
-  blank: { borderRadius: 3, backgroundColor: colours.fill },
   legend: { marginTop: space[8], flexDirection: 'row', flexWrap: 'wrap', columnGap: space[12] },
   key: { flexDirection: 'row', alignItems: 'center', gap: space[4] },
-}));
+});

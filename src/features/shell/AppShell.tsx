@@ -12,6 +12,7 @@ import { FONT_ASSETS } from '@/components/fonts';
 import { SheetHost } from '@/components/SheetHost';
 import { COLOURS, SchemeContext } from '@/components/theme';
 import { WAIT_FOR_FONTS } from '@/components/typeface';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { applyAppearance } from '@/services/appearance';
 import { finishLaunch } from '@/state/launch';
 import { usePlanner } from '@/state/plannerStore';
@@ -36,7 +37,6 @@ export function AppShell(): ReactNode {
     void setBackgroundColorAsync(backgroundColor);
     hideSplash();
   }, [appearance, backgroundColor, isDrawable]);
-  useEffect(() => (isReady ? finishLaunch() : undefined), [isReady]);
 
   if (!isDrawable) return null;
   return (
@@ -48,11 +48,18 @@ export function AppShell(): ReactNode {
         <SheetHost>
           <Notices />
           {isReady && <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />}
+          {isReady && <AfterFirstFrame />}
           <UndoBar />
         </SheetHost>
       </GestureHandlerRootView>
     </SchemeContext>
   );
+}
+
+function AfterFirstFrame(): ReactNode {
+  const hasPainted = useHasPainted();
+  useEffect(() => (hasPainted ? finishLaunch() : undefined), [hasPainted]);
+  return null;
 }
 
 const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -37,7 +37,7 @@ export function UndoBar(): ReactNode {
   useEffect(() => {
     if (!announcement) return undefined;
     AccessibilityInfo.announceForAccessibility(announcement.text);
-    opacity.set(withTiming(1, { duration: IN_MS }));
+    if (opacity.get() < 1) opacity.set(withTiming(1, { duration: IN_MS }));
     const shownFor = announcement.canUndo ? SHOWN_MS : SHOWN_MS / 2;
     const timers = [
       setTimeout(() => opacity.set(withTiming(0, { duration: OUT_MS })), shownFor),

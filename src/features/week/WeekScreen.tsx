@@ -1,13 +1,14 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Page } from '@/components/Page';
 import { Hint } from '@/components/Section';
-import { space } from '@/components/theme';
+import { ROW_HEIGHT, space } from '@/components/theme';
 import { Type } from '@/components/Type';
-import { tasksIn } from '@/domain/week';
+import { tasksIn, type WeekView } from '@/domain/week';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { weekWords } from '@/i18n/week';
 import { useViewOnly } from '@/state/proStore';
 import { trackDisplayedWeeks, useWeek } from '@/state/weekStore';
@@ -20,6 +21,9 @@ import { WeekHeader } from './WeekHeader';
 export function WeekScreen(): ReactNode {
   const days = useWeek(useShallow((week) => week.days.map(({ date }) => date)));
   const nextWeek = useWeek(useShallow((week) => week.nextWeek.map(({ date }) => date)));
+  const { height } = useWindowDimensions();
+  // The first frame has only the days that fit on the screen.
+  const dayLimit = useHasPainted() ? Infinity : daysToFill(useWeek.getState(), height);
   useFocusEffect(useCallback(() => trackDisplayedWeeks(), []));
 
   return (
@@ -29,17 +33,27 @@ export function WeekScreen(): ReactNode {
       <EmptyHint />
       {/* One keyed list, so that a line being typed in keeps its focus when next week becomes this week. */}
       {[
-        ...days.map((date) => <DaySection key={date} date={date} />),
+        ...days.slice(0, dayLimit).map((date) => <DaySection key={date} date={date} />),
         <FoldedTasks key="cleared" group="clearedToday" />,
         nextWeek.length > 0 && (
           <Type key="plan" variant="heading" level={2} style={styles.plan}>
             {weekWords.planNextWeek}
           </Type>
         ),
-        ...nextWeek.map((date) => <DaySection key={date} date={date} level={3} />),
+        ...nextWeek
+          .slice(0, Math.max(0, dayLimit - days.length))
+          .map((date) => <DaySection key={date} date={date} level={3} />),
       ]}
       <FoldedTasks group="later" />
     </Page>
+  );
+}
+
+function daysToFill({ overdue, days, nextWeek }: WeekView, height: number): number {
+  // The header, and each day's title with its entry line, are two rows high.
+  let rows = 2 + overdue.length;
+  return (
+    [...days, ...nextWeek].findIndex(({ tasks }) => (rows += 2 + tasks.length) * ROW_HEIGHT >= height) + 1 || Infinity
   );
 }
 
