@@ -40,6 +40,12 @@ test('changing the week start redraws the week and keeps every date', async ({ a
   await app.expectDates('Hoover', [dec(13)]);
 });
 
+test('a system language tag that Intl refuses does not stop the app', async ({ app, page }) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'languages', { value: ['en-US@posix'] }));
+  await app.open();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Wednesday, Dec 9');
+});
+
 for (const locale of ['en-US', 'ar-EG', 'th-TH', 'fa-IR']) {
   test.describe(`in ${locale}`, () => {
     test.use({ locale, timezoneId: 'Pacific/Kiritimati' });

@@ -38,7 +38,6 @@ test('acceptance 5: ticks give points and dots, and unticking takes them back', 
   await app.button(/^Habit/).tap();
   await app.choice('New habit').tap();
   await app.field('Habit name').fill('Sleep');
-  await app.button('Create').tap();
   await app.button('Save').tap();
   await expect(page.getByRole('img', { name: 'Habit: Sleep' })).toHaveCount(7);
 
@@ -85,6 +84,7 @@ test('weeks away make no rows but end the streak, and an old session offers Done
   const stretching = habit('Stretching');
   const stretch = rule('Stretch', DAILY, dec(7), { habitId: stretching.id });
   await app.open({ time: at(16), records: [stretching, stretch, week(dec(7)), ...ticked(stretch, dec(7), dec(16))] });
+  await app.expectDates('Stretch', [16, 17, 18, 19, 20].map(dec));
   await app.restart('2027-01-11T10:00:00');
   await expect(app.overdueHeading()).toHaveText('Overdue · 4');
   await app.swipe(app.row('Stretch', dec(20)), 120);

@@ -11,6 +11,17 @@ test('a tick survives the window closing right after it', async ({ app, context,
   await expect(next.box('One')).toBeChecked();
 });
 
+test('a tick survives a reload that drops its write', async ({ app, page }) => {
+  await app.open({ records: [task('One', dec(9))] });
+  await page.evaluate(() => void (IDBTransaction.prototype.commit = IDBTransaction.prototype.abort));
+  await app.box('One').tap();
+  await app.restart();
+  await expect(app.box('One')).toBeChecked();
+  await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
+  await app.restart();
+  await expect(app.box('One')).toBeChecked();
+});
+
 test('two windows show each other’s changes and overwrite nothing', async ({ app, context, server }) => {
   await app.open({ records: [task('One', dec(9))] });
   const other = new App(await context.newPage(), server);

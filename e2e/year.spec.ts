@@ -1,4 +1,4 @@
-import { DAILY, goal, habit, list, pro, rule, task, ticked } from '@/testing/builders';
+import { DAILY, goal, habit, pro, rule, task, ticked } from '@/testing/builders';
 
 import { dec, expect, test } from './support/app';
 
@@ -67,10 +67,13 @@ test('Review counts a task in the month of its date, not of its tick', async ({ 
 });
 
 test('a task can go in a list, whose deletion sends it back to the default one', async ({ app }) => {
-  await app.open({ records: [list('Home'), task('Hoover', dec(9))] });
+  await app.open({ records: [task('Hoover', dec(9))] });
   await app.openDetail('Hoover');
   await app.button(/^List/).tap();
-  await app.choice('Home').tap();
+  await app.choice('New list').tap();
+  await app.field('List name').fill('Home');
+  await app.button('Create').tap();
+  await expect(app.button(/^List/)).toContainText('Home');
   await app.button('Save').tap();
   await expect(app.row('Hoover')).toHaveText('HooverHome');
 

@@ -107,7 +107,7 @@ export class App {
 
   /** Drags a finger from the middle of `target`. */
   async swipe(target, dx, dy = 0) {
-    await target.click({ trial: true });
+    await target.tap({ trial: true });
     const box = await target.boundingBox();
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
     const cdp = await this.page.context().newCDPSession(this.page);

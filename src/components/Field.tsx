@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { OUTLINE, ROW_HEIGHT, corner, space, styleHook, textStyles, useColours } from './theme';
@@ -9,11 +9,18 @@ interface Props extends TextInputProps {
   error: string | null;
 }
 
-export function Field({ label, error, ...rest }: Props): ReactNode {
+export function Field({ label, error, autoFocus, ...rest }: Props): ReactNode {
   const styles = useStyles();
+  const input = useRef<TextInput>(null);
+  // Later than the field's own autoFocus, which a closing sheet would take focus back from.
+  useEffect(() => {
+    if (autoFocus) input.current?.focus();
+  }, [autoFocus]);
+
   return (
     <View style={styles.field}>
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={error !== null}
         placeholder={label}

@@ -35,16 +35,18 @@ export function MenuRow({
     <>
       {icon && <Icon name={icon} size={20} tone={tone ?? 'brand'} />}
       <View style={styles.words}>
-        <Type variant="name" tone={tone}>
-          {label}
-        </Type>
+        <View style={styles.line}>
+          <Type variant="name" tone={tone} style={styles.text}>
+            {label}
+          </Type>
+          {value !== undefined && (
+            <Type tone="quiet" style={styles.text}>
+              {value}
+            </Type>
+          )}
+        </View>
         {detail !== undefined && <Type variant="caption">{detail}</Type>}
       </View>
-      {value !== undefined && (
-        <Type tone="quiet" style={styles.value}>
-          {value}
-        </Type>
-      )}
       {onPress && endIcon && <Icon name={endIcon} size={18} />}
     </>
   );
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space[12],
   },
-  words: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  words: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space[12] },
+  text: { flexShrink: 1 },
 });

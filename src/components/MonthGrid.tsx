@@ -67,7 +67,7 @@ export function MonthGrid({ today, current, weekStart, onPick }: Props): ReactNo
       />
       <View style={styles.week} aria-hidden>
         {weekdays.map((weekday) => (
-          <Type key={weekday} variant="caption" numberOfLines={1} style={styles.weekday}>
+          <Type key={weekday} variant="tab" tone="quiet" numberOfLines={1} style={styles.weekday}>
             {shortWeekday(dayWithWeekday(weekday))}
           </Type>
         ))}

@@ -1,6 +1,8 @@
-import { useMemo, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useFocusReturn } from '@/hooks/useFocusReturn';
 
 import { COLUMN_WIDTH, TAB_BAR_HEIGHT, space, styleHook } from './theme';
 import { ViewportContext, type Viewport } from './viewport';
@@ -8,16 +10,22 @@ import { ViewportContext, type Viewport } from './viewport';
 /** Room for the tab bar and the undo bar above it. */
 const BARS_HEIGHT = TAB_BAR_HEIGHT + 88;
 
-/** A screen: one scrolling, centred column. */
-export function Page({ children }: { children: ReactNode }): ReactNode {
+/** A screen: one scrolling, centred column. It goes back to the top when `subject` changes. */
+export function Page({ subject, children }: { subject?: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const clearance = BARS_HEIGHT + insets.bottom;
+  const clearance = BARS_HEIGHT + useSafeAreaInsets().bottom;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  useFocusReturn(content);
   const frame = useRef({ offset: 0, height: 0 });
   const listeners = useRef(new Set<(cause: 'scroll' | 'size') => void>());
   const tell = (cause: 'scroll' | 'size'): void => listeners.current.forEach((listener) => listener(cause));
+
+  const lastSubject = useRef(subject);
+  useEffect(() => {
+    if (lastSubject.current !== subject) scroller.current?.scrollTo({ y: 0, animated: false });
+    lastSubject.current = subject;
+  }, [subject]);
 
   const viewport = useMemo((): Viewport => {
     const measure = (view: View, callback: (top: number, height: number) => void): void => {
@@ -42,8 +50,7 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
   }, [clearance]);
 
   return (
-    // Android draws edge to edge, so it needs the padding just as iOS does.
-    <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={insets.top} style={styles.page}>
+    <View role="main" style={styles.page}>
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
@@ -62,7 +69,7 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
           <ViewportContext value={viewport}>{children}</ViewportContext>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -9,7 +9,7 @@ import { Button } from './Button';
 import { enterDialog } from './dialogFocus';
 import { MenuRow } from './MenuRow';
 import { SheetContext, type PresentSheet, type SheetContent } from './sheetContext';
-import { corner, space, styleHook } from './theme';
+import { COLUMN_WIDTH, corner, space, styleHook } from './theme';
 import { Type } from './Type';
 
 /**
@@ -103,7 +103,7 @@ const OPENING = { duration: 180, dampingRatio: 1 };
 
 const useStyles = styleHook((colours) => ({
   sheet: {
-    maxWidth: 560,
+    maxWidth: COLUMN_WIDTH,
     borderTopLeftRadius: corner.large,
     borderTopRightRadius: corner.large,
     backgroundColor: colours.card,

@@ -65,10 +65,12 @@ export const TARGET = 44;
 export const ROW_HEIGHT = 48;
 export const COLUMN_WIDTH = 720;
 export const TAB_BAR_HEIGHT = 64;
+/** Titles are large already. Scaled further, a long weekday would break in the middle on a small phone. */
+export const TITLE_SCALE_LIMIT = 1.35;
 
 export const textStyles = StyleSheet.create({
-  title: typeface('Assistant800', 28, 36),
-  headline: typeface('Assistant800', 26, 32),
+  title: typeface('Assistant800', 28, 36, TITLE_SCALE_LIMIT),
+  headline: typeface('Assistant800', 26, 32, TITLE_SCALE_LIMIT),
   figure: { ...typeface('Assistant700', 24, 30), fontVariant: ['tabular-nums'] },
   heading: typeface('Assistant700', 18, 24),
   body: typeface('Assistant400', 16, 22),

@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
-/** Phones scale text by the system's setting themselves. */
-export const typeface = (family: string, size: number, lineHeight: number): TextStyle => ({
+/** Phones scale text by the system's setting themselves, and take the limit as a prop. */
+export const typeface = (family: string, size: number, lineHeight: number, _mostScale?: number): TextStyle => ({
   fontFamily: family,
   fontSize: size,
   lineHeight,

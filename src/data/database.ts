@@ -100,11 +100,7 @@ export class Database {
   }
 
   loadHistory(): Promise<void> {
-    return (this.history ??= this.readShelves().catch((error: unknown) => {
-      this.history = null;
-      this.report({ phase: 'unavailable' });
-      throw error;
-    }));
+    return (this.history ??= this.readShelves());
   }
 
   /** Saves changes made on this device: stamps them, and queues them for sync. */
@@ -115,7 +111,8 @@ export class Database {
 
   /** Saves versions as they are: what sync and import bring, and changes to the queue. Needs the history loaded. */
   store(versions: readonly Version[]): void {
-    this.commit(versions.map((version) => this.ledger.entryForVersion(version)));
+    const now = this.now();
+    this.commit(versions.map((version) => this.ledger.entryForVersion(version, now)));
   }
 
   note<T>(note: Note<T>): T {
@@ -139,6 +136,7 @@ export class Database {
   }
 
   purgeOldDeletes(): void {
+    if (this.health.phase !== 'complete') return;
     const cutoff = purgeCutoff(this.now());
     const due = this.ledger.all().filter(({ record }) => isDueForPurge(record, cutoff));
     this.store(due.map((entry) => ({ ...entry, record: purge(entry.record) })));
@@ -199,13 +197,19 @@ export class Database {
 
   private async readShelves(): Promise<void> {
     for (const name of SHELF_NAMES) {
-      const text = (await this.environment.disk.read(SHELF + name)).get(SHELF + name);
+      const values = await this.environment.disk.read(SHELF + name).catch(() => null);
+      // A shelf that the device won't read can't be set aside either, so it is reported and left where it is.
+      if (!values) {
+        this.noteDamage();
+        continue;
+      }
+      const text = values.get(SHELF + name);
       const { entries, damaged } = decode(text);
       this.ledger.absorb(entries);
       if (damaged) this.noteDamage();
       if (damaged || (text !== undefined) !== this.soundHeads.has(name)) this.shelvesToRewrite.add(name);
     }
-    this.catalog.outlines = [];
+    if (!this.health.foundDamage) this.catalog.outlines = [];
     this.report({ phase: 'complete' });
     this.purgeOldDeletes();
     // Pulling everything again brings back whatever the server has of the damaged part.

@@ -1,6 +1,7 @@
 import { openDB, type IDBPDatabase } from 'idb';
 
 import type { Disk } from './disk';
+import { holdInFlight, readInFlight, releaseInFlight } from './inFlight';
 
 const NAME = 'weekly-planner';
 const STORE = 'values';
@@ -22,22 +23,25 @@ async function withDatabase<T>(work: (database: IDBPDatabase) => Promise<T>): Pr
 export const deviceDisk: Disk = {
   read: (prefix) =>
     withDatabase(async (database) => {
+      const inFlight = readInFlight(prefix);
       const { store } = database.transaction(STORE);
       const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
       const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
-      return new Map(keys.map((key, index) => [String(key), values[index] as string]));
+      return new Map([...inFlight, ...keys.map((key, index) => [String(key), values[index] as string] as const)]);
     }),
-  write: (values, remove = []) =>
-    withDatabase(async (database) => {
+  async write(values, remove = []) {
+    for (const [key, value] of values) holdInFlight(key, value);
+    await withDatabase(async (database) => {
       const transaction = database.transaction(STORE, 'readwrite');
       const requests = [
         ...values.map(([key, value]) => transaction.store.put(value, key)),
         ...remove.map((key) => transaction.store.delete(key)),
       ];
-      // An explicit commit goes through even if the page closes right now.
       transaction.commit();
       await Promise.all([...requests, transaction.done]);
-    }),
+    });
+    [...values.map(([key]) => key), ...remove].forEach(releaseInFlight);
+  },
   exclusively: async (name, work) => await navigator.locks.request(`${NAME}/${name}`, work),
   announce: (values) => channel.postMessage(values),
   onAnnounced: (listener) => channel.addEventListener('message', (event) => listener(event.data)),

@@ -14,6 +14,8 @@ import { supersedes, type Entry } from './layout';
 
 /** An edit's revision jumps this far, so it outranks whatever bookkeeping another window does at the same moment. */
 const EDIT_LEAD = 1000;
+/** A record that is new here starts this far back: behind a simultaneous edit, and ahead of any old, unread copy. */
+const ARRIVAL_LAG = 60_000;
 
 export type Version = Omit<Entry, 'revision'>;
 
@@ -67,7 +69,7 @@ export class Ledger {
     };
   }
 
-  entryForVersion(version: Version): Entry {
-    return { ...version, revision: (this.entryFor(version.record)?.revision ?? 0) + 1 };
+  entryForVersion(version: Version, nowMs: number): Entry {
+    return { ...version, revision: (this.entryFor(version.record)?.revision ?? nowMs - ARRIVAL_LAG) + 1 };
   }
 }

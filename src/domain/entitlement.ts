@@ -4,8 +4,8 @@ import { EPOCH, type Stamp } from './calendar';
 import type { Catalog } from './catalog';
 import { UNSTAMPED, idNamed, type Purchase } from './records';
 
-export const FREE_LISTS = 10;
-export const FREE_HABITS = 4;
+const FREE_LISTS = 10;
+const FREE_HABITS = 4;
 
 export const entitlementSchema = v.object({
   isPro: v.boolean(),

@@ -17,7 +17,7 @@ export type Purchase = RecordOf<'purchase'>;
 export type Purged = RecordOf<'purged'>;
 export type Status = Task['status'];
 
-export const PURGE_AFTER_DAYS = 30;
+const PURGE_AFTER_DAYS = 30;
 
 const ID_NAMESPACE = '5b0c7a52-3f0e-4c1d-9a55-7d1e6f0b2c48';
 

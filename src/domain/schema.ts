@@ -10,7 +10,7 @@ export const FORMAT = 1;
 const exists = (day: string): boolean => day.slice(8, 10) <= '28' || dayFromNumber(dayNumber(day)) === day;
 const inRange = (day: string): boolean => day >= `${FIRST_YEAR}` && day < `${LAST_YEAR + 1}`;
 
-const id = v.pipe(v.string(), v.regex(/^[\w.-]{1,64}$/));
+const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const day = v.config(
   v.pipe(
     v.string(),

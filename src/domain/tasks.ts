@@ -11,7 +11,7 @@ export interface EditContext {
   newId: () => string;
 }
 
-export const endOfDay = ({ catalog, today }: EditContext, date: Day): number =>
+const endOfDay = ({ catalog, today }: EditContext, date: Day): number =>
   nextSortOrder(Array.from(catalog.currentTasks(today)).filter((task) => task.date === date));
 
 export function newTasks(context: EditContext, date: Day, texts: readonly string[]): Task[] {

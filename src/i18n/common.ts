@@ -3,7 +3,6 @@ import type { TextProblem } from '@/domain/text';
 import { count } from './plural';
 
 export const commonWords = {
-  appName: 'Weekly Planner',
   tabs: { week: 'Week', habits: 'Habits', year: 'Year', review: 'Review' },
   back: 'Back',
   cancel: 'Cancel',
@@ -14,7 +13,7 @@ export const commonWords = {
   tryAgain: 'Try again',
   loading: 'Loading',
   undo: 'Undo',
-  undone: 'Undone',
+  undone: (subject?: string): string => (subject === undefined ? 'Undone' : `Undid the change to “${subject}”`),
   skip: 'Skip',
   unskip: 'Unskip',
   skipped: 'Skipped',

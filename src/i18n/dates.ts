@@ -5,7 +5,10 @@ import { addDays, dayNumber, firstOfMonth, weekdaysFrom, yearOf, type Day, type 
 
 import { weekWords } from './week';
 
-export const deviceLocale = getLocales()[0].languageTag;
+const [{ languageCode, languageScriptCode, regionCode }] = getLocales();
+
+/** Built from its parts, since a system's own tag can be one that Intl refuses, such as `en-US@posix`. */
+export const deviceLocale = [languageCode ?? 'en', languageScriptCode, regionCode].filter(Boolean).join('-');
 
 const calendar = { locale: deviceLocale, outputCalendar: 'gregory' } as const;
 

@@ -76,6 +76,7 @@ export const backupWords = {
     newer: 'That file comes from a newer version of this app. Update the app first.',
     unreadable: 'That file couldn’t be read.',
   },
+  badField: (field: string): string => `In that file, “${field}” is missing or invalid.`,
   badRecord: (section: string, position: number, field: string): string =>
     `In that file, item ${position} of “${section}” has a missing or invalid “${field}”.`,
 } as const;

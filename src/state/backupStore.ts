@@ -79,7 +79,7 @@ function refuse(cause: string): null {
   return null;
 }
 
-const explain = (refusal: Refusal): string =>
-  refusal.cause === 'badRecord'
-    ? backupWords.badRecord(refusal.section, refusal.position, refusal.field)
-    : backupWords.causes[refusal.cause];
+function explain(refusal: Refusal): string {
+  if (refusal.cause === 'badRecord') return backupWords.badRecord(refusal.section, refusal.position, refusal.field);
+  return refusal.cause === 'badField' ? backupWords.badField(refusal.field) : backupWords.causes[refusal.cause];
+}

@@ -57,7 +57,8 @@ export function undo(): void {
   const { now } = editContext();
   const changes = undoStack.pop() ?? [];
   const reverted = changes.map((change) => revert(change, database.ledger.entryFor(change.after)?.record, now));
-  if (save(reverted)) announce(commonWords.undone);
+  const subjects = new Set(reverted.flatMap((record) => ('text' in record ? record.text : [])));
+  if (save(reverted)) announce(commonWords.undone(subjects.size === 1 ? [...subjects][0] : undefined));
 }
 
 export const remove = (record: PlannerRecord, name: string): boolean =>

@@ -1,5 +1,6 @@
 import { keepAppOffline } from '@/services/offlineApp';
 
+import { dismissAnnouncement } from './changeStore';
 import { database } from './database';
 import { refreshPlanner } from './plannerStore';
 import { checkEntitlement, refreshPro } from './proStore';
@@ -14,7 +15,11 @@ export function launch(): Promise<void> {
     refreshWeek(kinds);
     refreshPlanner(kinds);
   });
-  useToday.subscribe(() => refreshWeek());
+  useToday.subscribe(() => {
+    dismissAnnouncement();
+    refreshWeek();
+    database.purgeOldDeletes();
+  });
   watchClock(refreshPro);
   return database.open();
 }
@@ -22,13 +27,9 @@ export function launch(): Promise<void> {
 export const reopen = (): Promise<void> => database.open();
 
 /** Everything that can wait until the first screen is drawn. */
-export function finishLaunch(): void {
+export async function finishLaunch(): Promise<void> {
   void checkEntitlement();
-  // A failure shows through the database's health.
-  database.loadHistory().then(startBackgroundWork, () => undefined);
-}
-
-function startBackgroundWork(): void {
+  await database.loadHistory();
   startSync();
   keepAppOffline();
 }

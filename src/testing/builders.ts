@@ -5,7 +5,7 @@ import { purchaseOf } from '@/domain/entitlement';
 import { DEFAULT_LIST, DEFAULT_SETTINGS, idNamed } from '@/domain/records';
 import { displayedWeek } from '@/domain/sessions';
 
-export const LONG_AGO = '2016-01-01T00:00:00.000Z';
+const LONG_AGO = '2016-01-01T00:00:00.000Z';
 export const DAILY = [1, 2, 3, 4, 5, 6, 7];
 
 const common = () => ({ id: randomUUID(), updatedAt: LONG_AGO, deletedAt: null });

@@ -86,7 +86,7 @@ export function CheckRow({ item, isViewOnly, ...frame }: Props): ReactNode {
     </>
   );
   return (
-    <RowFrame {...frame} testID={item.testID} swipes={swipes}>
+    <RowFrame {...frame} testID={item.testID} swipes={swipes} hasEndButton={editLabel !== undefined}>
       {content}
     </RowFrame>
   );
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   box: { paddingLeft: space[16], paddingRight: space[12], flexDirection: 'row', alignItems: 'center', gap: space[12] },
   wide: { flex: 1 },
   body: { flex: 1, paddingRight: space[16], flexDirection: 'row', alignItems: 'center', gap: space[12] },
-  words: { flex: 1, paddingVertical: 6 },
+  words: { flex: 1, paddingVertical: space[8] },
   struck: { textDecorationLine: 'line-through' },
   dot: { width: 10, height: 10, borderRadius: 5 },
   edit: { alignSelf: 'center', marginRight: space[4] },

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Presence } from '@/hooks/useRowPresence';
 
 import { Button } from '../Button';
-import { ROW_HEIGHT, space, styleHook } from '../theme';
+import { ROW_HEIGHT, TARGET, space, styleHook } from '../theme';
 import type { RowAction } from './rowTypes';
 import { SwipePanel } from './SwipePanel';
 import { useRowMotion } from './useRowMotion';
@@ -21,6 +21,8 @@ export interface RowPlacement {
 interface Props extends RowPlacement {
   testID?: string;
   isRed?: boolean;
+  /** The row ends in a button of its own, which the hover buttons must leave clear. */
+  hasEndButton?: boolean;
   /** What a swipe to the left does, and to the right. */
   swipes?: readonly [left: RowAction, right: RowAction];
   /** `mayPress` is false right after a drag, and while the row is leaving. */
@@ -28,7 +30,7 @@ interface Props extends RowPlacement {
 }
 
 /** Everything about a row that moves: swiping, arriving, leaving, and the buttons that hover or focus brings up. */
-export function RowFrame({ phase, onLayout, testID, isRed, swipes, children }: Props): ReactNode {
+export function RowFrame({ phase, onLayout, testID, isRed, hasEndButton, swipes, children }: Props): ReactNode {
   const styles = useStyles();
   const row = useRef<View>(null);
   const isLeaving = phase === 'leaving';
@@ -52,7 +54,7 @@ export function RowFrame({ phase, onLayout, testID, isRed, swipes, children }: P
         <Animated.View style={[styles.row, surface, following]}>
           {children(() => !isLeaving && !wasDragged())}
           {showsButtons && swipes && !drag && (
-            <View style={[styles.buttons, surface]}>
+            <View style={[styles.buttons, surface, hasEndButton && styles.beforeEndButton]}>
               {swipes.map((action) => (
                 <Button
                   key={action.shortcut}
@@ -73,7 +75,16 @@ export function RowFrame({ phase, onLayout, testID, isRed, swipes, children }: P
 const useStyles = styleHook((colours) => ({
   frame: { overflow: 'hidden' },
   row: { minHeight: ROW_HEIGHT, flexDirection: 'row' },
+  beforeEndButton: { right: TARGET + space[4] },
   plain: { backgroundColor: colours.card },
   red: { backgroundColor: colours.redTint },
-  buttons: { paddingRight: space[8], flexDirection: 'row', alignItems: 'center' },
+  buttons: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space[8],
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
 }));

@@ -40,6 +40,7 @@ export function useLineDraft(onSave: (lines: string[]) => void, saveOn: unknown)
   const hasText = text !== '';
   useEffect(() => (hasText ? onForegroundChange((isInFront) => isInFront || leave()) : undefined), [hasText, leave]);
 
+  const hasJustSaved = (): boolean => Math.abs(Date.now() - line.current.savedAt) < CLEAR_RACE_MS;
   const problem = problemWith(text, TEXT_LIMIT);
   const lengthError = problem?.kind === 'tooLong' ? commonWords.textProblem(problem) : null;
   return {
@@ -47,9 +48,8 @@ export function useLineDraft(onSave: (lines: string[]) => void, saveOn: unknown)
     error: isPasteRefused ? commonWords.tooManyLines(PASTE_LINE_LIMIT) : lengthError,
     leave,
     change(typed) {
-      const { saved, savedAt } = line.current;
-      const missedClear =
-        Math.abs(Date.now() - savedAt) < CLEAR_RACE_MS && typed.length > saved.length && typed.startsWith(saved);
+      const { saved } = line.current;
+      const missedClear = hasJustSaved() && typed.length > saved.length && typed.startsWith(saved);
       const next = missedClear ? typed.slice(saved.length) : typed;
       const isTooMuch = next.length > PASTE_LINE_LIMIT * TEXT_LIMIT || linesOf(next).length > PASTE_LINE_LIMIT;
       setPasteRefused(isTooMuch);
@@ -60,7 +60,8 @@ export function useLineDraft(onSave: (lines: string[]) => void, saveOn: unknown)
     },
     submit() {
       const blocker = problemWith(line.current.text, TEXT_LIMIT);
-      if (blocker) return blocker.kind !== 'empty';
+      // Android can report a hardware Return twice, going down and coming up.
+      if (blocker) return blocker.kind !== 'empty' || hasJustSaved();
       Object.assign(line.current, { saved: line.current.text, savedAt: Date.now() });
       leave();
       return true;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DAY_MS, addDays } from '@/domain/calendar';
 import { keyOf } from '@/domain/records';
@@ -93,6 +93,18 @@ test.each([
   expect(setAside(storage)).toEqual(['garbage']);
   const next = await storage.restart(now);
   expect([texts(next), next.health.foundDamage]).toEqual([survivors, false]);
+});
+
+test('a shelf that the device refuses to read is reported and never written over, and the rest opens', async () => {
+  const open = task('Open', TODAY);
+  const storage = await storageWith([open]);
+  const [key, tooLarge] = [`shelf/${shelfOf(open)}`, 'x'.repeat(3_000_000)];
+  storage.values.set(key, tooLarge);
+  const database = await storage.restart(now);
+  expect(database.health).toMatchObject({ phase: 'complete', foundDamage: true });
+  database.edit([{ ...open, text: 'Edited' }]);
+  await database.fold();
+  expect([storage.values.get(key) === tooLarge, texts(await storage.restart(now))]).toEqual([true, ['Edited']]);
 });
 
 test('one bad record does not take its neighbours with it', async () => {

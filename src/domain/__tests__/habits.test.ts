@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DAILY, habit, rule, session, ticked } from '@/testing/builders';
 import { plannerOn } from '@/testing/planner';

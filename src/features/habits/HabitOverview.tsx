@@ -64,6 +64,7 @@ function WeekDots({ summary: { habit, dots, hasRepeat } }: { summary: HabitSumma
         return (
           <View
             key={index}
+            accessible
             role="img"
             aria-label={habitWords.dot(longWeekday(day), habitWords.dotStatus[state])}
             style={styles.day}

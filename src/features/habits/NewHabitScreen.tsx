@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -10,6 +11,7 @@ import { useTextDraft } from '@/hooks/useTextDraft';
 import { commonWords } from '@/i18n/common';
 import { habitWords } from '@/i18n/progress';
 import { addHabit, blankHabit } from '@/state/habitActions';
+import { useViewOnly } from '@/state/proStore';
 
 import { HabitFields } from './HabitFields';
 
@@ -22,6 +24,7 @@ export function NewHabitScreen(): ReactNode {
     if (name.validated() !== null) withProIfNeeded(() => addHabit({ ...options, name: name.text }), leave);
   }
 
+  if (useViewOnly()) return <Redirect href="/habits" />;
   return (
     <Page>
       <TitleBar title={habitWords.new}>

@@ -37,6 +37,7 @@ export const YearDots = memo(function YearDots({ summary: { habit, dots } }: { s
     return (
       <View
         key={month}
+        accessible
         role="img"
         aria-label={habitWords.monthSummary(monthName(month), done, inMonth.length)}
         style={styles.month}

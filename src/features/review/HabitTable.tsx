@@ -40,6 +40,7 @@ export function HabitTable({ rows }: { rows: NonNullable<YearReview['habits']> }
             {points.map((value, index) => (
               <View
                 key={index}
+                accessible
                 role="img"
                 aria-label={reviewWords.monthPoints(monthName(index + 1), value)}
                 style={[styles.cell, shade(colours, habit.color, value, Math.max(...points))]}

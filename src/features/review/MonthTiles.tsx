@@ -21,6 +21,7 @@ export function MonthTiles({ months }: { months: readonly (number | null)[] }): 
           return (
             <View
               key={index}
+              accessible
               role="img"
               aria-label={done === null ? reviewWords.monthLocked(name) : reviewWords.monthDone(name, done)}
               style={[styles.cell, shade(colours, colours.done, done ?? 0, most)]}

@@ -4,7 +4,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,14 +42,19 @@ export function AppShell(): ReactNode {
   return (
     <SchemeContext value={scheme}>
       <GestureHandlerRootView
-        style={[styles.root, { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }]}
+        style={[styles.fill, { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right }]}
       >
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <SheetHost>
-          <Notices />
-          {isReady && <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />}
-          {isReady && <AfterFirstFrame />}
-          <UndoBar />
+          {/* Android draws edge to edge, so it needs the padding just as iOS does. */}
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <View style={styles.fill}>
+              <Notices />
+              {isReady && <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />}
+              {isReady && <AfterFirstFrame />}
+              <UndoBar />
+            </View>
+          </KeyboardAvoidingView>
         </SheetHost>
       </GestureHandlerRootView>
     </SchemeContext>
@@ -58,8 +63,10 @@ export function AppShell(): ReactNode {
 
 function AfterFirstFrame(): ReactNode {
   const hasPainted = useHasPainted();
-  useEffect(() => (hasPainted ? finishLaunch() : undefined), [hasPainted]);
+  useEffect(() => {
+    if (hasPainted) void finishLaunch();
+  }, [hasPainted]);
   return null;
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

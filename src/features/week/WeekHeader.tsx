@@ -23,7 +23,7 @@ export function WeekHeader(): ReactNode {
   return (
     <LinearGradient colors={HEADER_GRADIENT} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.header}>
       <View style={styles.words}>
-        <Type variant="headline" tone="onHeader" level={1} maxFontSizeMultiplier={1.5}>
+        <Type variant="headline" tone="onHeader" level={1}>
           {headlineDate(today)}
         </Type>
         <Tally />

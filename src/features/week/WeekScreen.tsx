@@ -18,6 +18,9 @@ import { FoldedTasks } from './FoldedTasks';
 import { OverdueGroup } from './OverdueGroup';
 import { WeekHeader } from './WeekHeader';
 
+/** A week with this few tasks is quick to draw whole. */
+const LIGHT_WEEK = 20;
+
 export function WeekScreen(): ReactNode {
   const days = useWeek(useShallow((week) => week.days.map(({ date }) => date)));
   const nextWeek = useWeek(useShallow((week) => week.nextWeek.map(({ date }) => date)));
@@ -27,7 +30,8 @@ export function WeekScreen(): ReactNode {
   useFocusEffect(useCallback(() => trackDisplayedWeeks(), []));
 
   return (
-    <Page>
+    // A new day starts at the top, where its overdue tasks are.
+    <Page subject={days[0]}>
       <WeekHeader />
       <OverdueGroup />
       <EmptyHint />
@@ -49,7 +53,9 @@ export function WeekScreen(): ReactNode {
   );
 }
 
-function daysToFill({ overdue, days, nextWeek }: WeekView, height: number): number {
+function daysToFill(week: WeekView, height: number): number {
+  const { overdue, days, nextWeek } = week;
+  if (tasksIn(week).length <= LIGHT_WEEK) return Infinity;
   // The header, and each day's title with its entry line, are two rows high.
   let rows = 2 + overdue.length;
   return (

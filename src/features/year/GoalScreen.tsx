@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { Button, ButtonRow } from '@/components/Button';
@@ -20,6 +20,7 @@ import { goalWords } from '@/i18n/progress';
 import { taskWords } from '@/i18n/week';
 import { remove } from '@/state/changeStore';
 import { changeGoal, setGoalStatus } from '@/state/goalActions';
+import { useViewOnly } from '@/state/proStore';
 import { useHistory } from '@/state/useHistory';
 
 import { monthLabel } from './monthLabel';
@@ -28,6 +29,7 @@ export function GoalScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const found = useHistory(useCallback((catalog) => ({ goal: catalog.live.goal.get(id) }), [id]));
   const goal = useLastKnown(found?.goal);
+  if (useViewOnly()) return <Redirect href="/year" />;
   return goal ? <GoalEditor goal={goal} /> : <MissingPage isLoading={!found} />;
 }
 

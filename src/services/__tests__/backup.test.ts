@@ -40,6 +40,7 @@ test.each([
   ['foreign', 'date,text\n2026-12-09,Milk'],
   ['foreign', '{"todos":[]}'],
   ['foreign', '[]'],
+  ['broken', `// My planner\n${whole}`],
   ['newer', '{"format":2}'],
   ['notUtf8', Buffer.from(`\ufeff${whole}`, 'utf16le')],
   ['notUtf8', Buffer.from(file({ lists: [list('Café')] }), 'latin1')],
@@ -49,6 +50,10 @@ test.each([
 
 test('a file past the limit is refused unread', async () => {
   expect(await readExport(new Uint8Array(IMPORT_LIMIT_BYTES + 1), ignore)).toEqual({ cause: 'tooLarge' });
+});
+
+test('a bad top-level field is named', async () => {
+  expect(await read(file({ format: '1' }))).toEqual({ cause: 'badField', field: 'format' });
 });
 
 test('a bad record is named by section, place and field', async () => {

@@ -89,6 +89,13 @@ test('a clock that runs a year slow does not lose to an earlier edit', async () 
   expect([a.brief(), b.brief()]).toEqual([['9 Later'], ['9 Later']]);
 });
 
+test('a reply that is read hours late does not put the clock back', async () => {
+  const a = await device();
+  server.delay = async () => wait(3 * 3_600_000);
+  await a.sync();
+  expect(a.database.now()).toBe(Date.now());
+});
+
 test('a record that the server refuses is counted and kept, and holds up nothing', async () => {
   const a = await device();
   a.database.edit([task('Bad', 'someday'), task('Good', TODAY)]);

@@ -31,6 +31,7 @@ export function writeExport(records: readonly PlannerRecord[]): string {
 
 export type Refusal =
   | { cause: 'tooLarge' | 'notUtf8' | 'empty' | 'broken' | 'foreign' | 'newer' }
+  | { cause: 'badField'; field: string }
   | { cause: 'badRecord'; section: string; position: number; field: string };
 
 const items = v.array(v.unknown());
@@ -61,9 +62,13 @@ export async function readExport(
   }
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
   if (!json.success)
-    return { cause: text.trim() === '' ? 'empty' : text.trimStart().startsWith('{') ? 'broken' : 'foreign' };
+    return { cause: text.trim() === '' ? 'empty' : /^\s*\{|"repeatRules"/.test(text) ? 'broken' : 'foreign' };
+  if (v.is(newerSchema, json.output)) return { cause: 'newer' };
   const file = v.safeParse(fileSchema, json.output);
-  if (!file.success) return { cause: v.is(newerSchema, json.output) ? 'newer' : 'foreign' };
+  if (!file.success) {
+    const isOurs = 'repeatRules' in Object(json.output);
+    return isOurs ? { cause: 'badField', field: v.getDotPath(file.issues[0]) ?? 'format' } : { cause: 'foreign' };
+  }
 
   const total = SECTION_NAMES.reduce((sum, name) => sum + file.output[name].length, 0);
   const newest = new Map<string, PlannerRecord>();

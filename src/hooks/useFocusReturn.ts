@@ -1,0 +1,5 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+/** A phone's own navigation sees to focus. */
+export function useFocusReturn(_screen: RefObject<View | null>): void {}
