@@ -33,8 +33,7 @@ test('the app installs, asks to keep its storage, contacts only its server, and 
   await cdp.send('Network.clearBrowserCache');
   await app.restart();
   await app.expectDay(dec(9), ['Here offline too']);
-  const loadFonts = () => Promise.all([...document.fonts].map((font) => font.load().then(({ status }) => status)));
-  expect(await page.evaluate(loadFonts)).toEqual(Array(6).fill('loaded'));
+  expect(await app.fontStatuses()).toEqual(Array(6).fill('loaded'));
   for (const tab of ['Habits', 'Year', 'Review']) await app.tab(tab).click();
   await app.openSettings();
   await expect(app.text('Offline – changes saved')).toBeVisible();

@@ -23,6 +23,7 @@ test('the packed command runs the core job on its declared dependencies, and kee
   const server = await startServer({ DATA_DIR: '', HOME }, command);
   const app = await device(undefined, server);
   await app.open({ path: `/#key=${server.key}` });
+  expect(await app.fontStatuses()).toEqual(Array(6).fill('loaded'));
   await app.add(dec(9), 'Pay rent');
   await app.resumeAt(`${dec(10)}T09:00:00`);
   await expect(app.overdueHeading()).toHaveText('Overdue · 1');

@@ -137,6 +137,12 @@ export class App {
     await (await chooser).setFiles({ name: 'planner.json', mimeType: 'application/json', buffer });
   }
 
+  fontStatuses() {
+    return this.page.evaluate(() =>
+      Promise.all([...document.fonts].map((font) => font.load().then(({ status }) => status))),
+    );
+  }
+
   async exported() {
     const download = this.page.waitForEvent('download');
     await this.button('Export data').click();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
 import { Tappable } from './Tappable';
-import { space, type Tone } from './theme';
+import { corner, space, type Tone } from './theme';
 import { Type } from './Type';
 
 export interface MenuRowProps {
@@ -61,6 +61,7 @@ export function MenuRow({
 const styles = StyleSheet.create({
   row: {
     minHeight: 56,
+    borderRadius: corner.control,
     paddingHorizontal: space[16],
     paddingVertical: space[8],
     flexDirection: 'row',

@@ -4,5 +4,7 @@ import type { View } from 'react-native';
 export function enterDialog(content: View, title: string): void {
   const element = content as unknown as HTMLElement;
   element.closest('[aria-modal]')?.setAttribute('aria-label', title);
-  element.querySelector<HTMLElement>('button:not(:disabled), [tabindex="0"]')?.focus({ preventScroll: true });
+  // After a swipe, a browser would ring the choice as if a key had led there.
+  const options = { preventScroll: true, ...(matchMedia('(pointer: coarse)').matches && { focusVisible: false }) };
+  element.querySelector<HTMLElement>('button:not(:disabled), [tabindex="0"]')?.focus(options);
 }

@@ -146,6 +146,8 @@ export class Database {
     const { disk, now, newId } = this.environment;
     this.unfolded = 0;
     return (this.folding = this.folding.then(async () => {
+      // Another window may have upgraded the data since this fold was planned.
+      if (this.health.phase === 'newerFormat') return;
       const horizon = horizonFor(todayAt(now()).date);
       try {
         await this.flush();

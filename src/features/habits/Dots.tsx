@@ -30,7 +30,7 @@ export function Dots({ states, colour, size, pitch = size }: Props): ReactNode {
     { state: 'skipped', stroke: quiet, fill: 'none' },
   ];
   return (
-    <Svg width={pitch * states.length} height={size} aria-hidden>
+    <Svg width={pitch * (states.length - 1) + size} height={size} aria-hidden>
       {looks.map(({ state, ...paint }) => {
         const lefts = states.flatMap((each, index) => (each === state ? index * pitch : []));
         const d = lefts.map((left) => circle(left) + (state === 'skipped' ? strike(left) : '')).join('');

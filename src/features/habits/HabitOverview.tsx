@@ -14,6 +14,9 @@ import { useToday } from '@/state/todayStore';
 import { Dots } from './Dots';
 import { stateOf, type HabitSummary } from './habitSummary';
 
+const DOT_SIZE = 20;
+const DOT_PITCH = 42;
+
 /** A habit's name, its three figures and this week's dots. */
 export function HabitOverview({ summary }: { summary: HabitSummary }): ReactNode {
   const styles = useStyles();
@@ -57,27 +60,34 @@ function WeekDots({ summary: { habit, dots, hasRepeat } }: { summary: HabitSumma
   const thisWeek = dotsBetween(dots, firstDayOfWeek(today, weekStart), lastDayOfWeek(today, weekStart));
   if (thisWeek.length === 0)
     return <Type variant="caption">{hasRepeat ? habitWords.nothingThisWeek : habitWords.noRepeat}</Type>;
-  return (
-    <View style={styles.strip}>
-      {thisWeek.map((dot, index) => {
-        const [day, state] = [dayFromNumber(dot.day), stateOf(dot, today)];
+  // One drawing for each line of dots, since one for each dot made this screen slow to open.
+  const lines = Array.from({ length: Math.ceil(thisWeek.length / 7) }, (_, line) =>
+    thisWeek.slice(line * 7, line * 7 + 7),
+  );
+  return lines.map((line, lineIndex) => (
+    <View key={lineIndex} style={styles.line}>
+      <View style={styles.dots}>
+        <Dots states={line.map((dot) => stateOf(dot, today))} colour={habit.color} size={DOT_SIZE} pitch={DOT_PITCH} />
+      </View>
+      {line.map((dot, index) => {
+        const day = dayFromNumber(dot.day);
         return (
-          <View
+          <Type
             key={index}
-            accessible
             role="img"
-            aria-label={habitWords.dot(longWeekday(day), habitWords.dotStatus[state])}
+            aria-label={habitWords.dot(longWeekday(day), habitWords.dotStatus[stateOf(dot, today)])}
+            variant="tab"
+            tone={day === today ? 'brand' : 'quiet'}
+            numberOfLines={1}
+            ellipsizeMode="clip"
             style={styles.day}
           >
-            <Dots states={[state]} colour={habit.color} size={20} />
-            <Type variant="tab" tone={day === today ? 'brand' : 'quiet'}>
-              {shortWeekday(day)}
-            </Type>
-          </View>
+            {shortWeekday(day)}
+          </Type>
         );
       })}
     </View>
-  );
+  ));
 }
 
 const useStyles = styleHook((colours) => ({
@@ -93,6 +103,7 @@ const useStyles = styleHook((colours) => ({
     borderRadius: corner.pill,
     backgroundColor: colours.amberTint,
   },
-  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space[8] },
-  day: { minWidth: 32, alignItems: 'center', gap: space[4] },
+  line: { marginLeft: -space[4], flexDirection: 'row' },
+  dots: { position: 'absolute', left: (DOT_PITCH - DOT_SIZE) / 2 },
+  day: { width: DOT_PITCH, paddingTop: DOT_SIZE + space[4], textAlign: 'center' },
 }));
