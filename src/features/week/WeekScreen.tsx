@@ -1,14 +1,14 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Page } from '@/components/Page';
 import { Hint } from '@/components/Section';
-import { ROW_HEIGHT, space } from '@/components/theme';
+import { space } from '@/components/theme';
 import { Type } from '@/components/Type';
-import { tasksIn, type WeekView } from '@/domain/week';
-import { useHasPainted } from '@/hooks/useHasPainted';
+import { useFirstScreenful } from '@/components/useFirstScreenful';
+import { tasksIn } from '@/domain/week';
 import { weekWords } from '@/i18n/week';
 import { useViewOnly } from '@/state/proStore';
 import { trackDisplayedWeeks, useWeek } from '@/state/weekStore';
@@ -18,15 +18,14 @@ import { FoldedTasks } from './FoldedTasks';
 import { OverdueGroup } from './OverdueGroup';
 import { WeekHeader } from './WeekHeader';
 
-/** A week with this few tasks is quick to draw whole. */
-const LIGHT_WEEK = 20;
-
 export function WeekScreen(): ReactNode {
   const days = useWeek(useShallow((week) => week.days.map(({ date }) => date)));
   const nextWeek = useWeek(useShallow((week) => week.nextWeek.map(({ date }) => date)));
-  const { height } = useWindowDimensions();
-  // The first frame has only the days that fit on the screen.
-  const dayLimit = useHasPainted() ? Infinity : daysToFill(useWeek.getState(), height);
+  const first = useWeek.getState();
+  const dayLimit = useFirstScreenful(
+    [...first.days, ...first.nextWeek].map(({ tasks }) => tasks.length),
+    first.overdue.length,
+  );
   useFocusEffect(useCallback(() => trackDisplayedWeeks(), []));
 
   return (
@@ -50,16 +49,6 @@ export function WeekScreen(): ReactNode {
       ]}
       <FoldedTasks group="later" />
     </Page>
-  );
-}
-
-function daysToFill(week: WeekView, height: number): number {
-  const { overdue, days, nextWeek } = week;
-  if (tasksIn(week).length <= LIGHT_WEEK) return Infinity;
-  // The header, and each day's title with its entry line, are two rows high.
-  let rows = 2 + overdue.length;
-  return (
-    [...days, ...nextWeek].findIndex(({ tasks }) => (rows += 2 + tasks.length) * ROW_HEIGHT >= height) + 1 || Infinity
   );
 }
 

@@ -5,6 +5,7 @@ import { Spinner } from '@/components/Placeholder';
 import { Hint } from '@/components/Section';
 import { YearStepper } from '@/components/Stepper';
 import { TitleBar } from '@/components/TitleBar';
+import { useFirstScreenful } from '@/components/useFirstScreenful';
 import { GOAL_MONTHS, goalsOfYear } from '@/domain/goals';
 import { commonWords } from '@/i18n/common';
 import { goalWords } from '@/i18n/progress';
@@ -16,6 +17,9 @@ import { GoalSection } from './GoalSection';
 export function YearScreen(): ReactNode {
   const [year, setYear] = useShownYear();
   const goals = useHistory(useCallback((catalog) => goalsOfYear(catalog, year), [year]));
+  const monthLimit = useFirstScreenful(
+    GOAL_MONTHS.map((month) => goals?.filter((goal) => goal.month === month).length ?? 0),
+  );
   return (
     <Page>
       <TitleBar isTab title={commonWords.tabs.year} />
@@ -23,7 +27,7 @@ export function YearScreen(): ReactNode {
       {!goals && <Spinner />}
       {goals?.length === 0 && <Hint>{goalWords.empty(year)}</Hint>}
       {goals &&
-        GOAL_MONTHS.map((month) => (
+        GOAL_MONTHS.slice(0, monthLimit).map((month) => (
           <GoalSection key={`${year}/${month}`} year={year} month={month} yearsGoals={goals} />
         ))}
     </Page>
