@@ -57,7 +57,7 @@ test('swiping left skips, then unskips, and ticking a skipped row makes it done'
   await expect(app.row('Iron')).not.toContainText('Skipped');
   await app.skipBySwipe(app.row('Iron'));
   await expect(app.row('Iron')).toContainText('Skipped');
-  await app.page.waitForTimeout(200);
+  await app.settle();
   await app.box('Iron').tap();
   await expect(app.box('Iron')).toBeChecked();
 });
@@ -65,7 +65,7 @@ test('swiping left skips, then unskips, and ticking a skipped row makes it done'
 test('a short swipe does nothing', async ({ app, page }) => {
   await app.open({ records: [task('Iron', dec(9))] });
   await app.swipe(app.row('Iron'), -50);
-  await page.waitForTimeout(300);
+  await page.clock.runFor(300);
   await expect(app.row('Iron')).toHaveText('Iron');
   await expect(app.button('Undo')).toBeHidden();
 });
@@ -156,6 +156,19 @@ test.describe('on desktop', () => {
     await app.button('Skip').click();
     await expect(app.button('Unskip')).toBeVisible();
   });
+
+  for (const reach of ['hover', 'focus']) {
+    test(`Undo waits as long as it has ${reach}`, async ({ app }) => {
+      await app.open({ records: [pro(), task('Iron', dec(9))] });
+      await app.box('Iron').click();
+      await app.button('Undo')[reach]();
+      await app.settle();
+      await expect(app.button('Undo')).toBeVisible();
+      await app.box('Iron')[reach]();
+      await app.settle();
+      await expect(app.button('Undo')).toBeHidden();
+    });
+  }
 
   test('the whole job works by keyboard alone', async ({ app, page }) => {
     await app.open({ records: [pro(), ...overdueTasks(4, dec(9))] });

@@ -25,7 +25,7 @@ for (const [name, device] of Object.entries({ phone: PHONE, desktop: DESKTOP }))
       const cdp = await context.newCDPSession(page);
       const flyTo = (timezoneId) => cdp.send('Emulation.setTimezoneOverride', { timezoneId });
       const look = async (moment) => {
-        await page.waitForTimeout(600);
+        await page.clock.runFor(600);
         await page.screenshot({ path: `.cache/screens/month-${name}-${moment}.png` });
       };
       const write = async (line, text) => {

@@ -14,8 +14,9 @@ const SETUPS = [
 ];
 
 /** Fails on serious axe findings and on anything wider than the window. Pictures go to .cache/screens. */
-async function inspect(page, name) {
-  await page.waitForTimeout(350);
+async function inspect(app, name) {
+  const { page } = app;
+  await app.settle();
   await page.screenshot({ path: `.cache/screens/${name}.png` });
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run());
@@ -41,13 +42,16 @@ for (const { name, options, fontSize = '100%' } of SETUPS) {
     const start = async (app, records) => {
       await app.open({ records });
       await app.page.evaluate((size) => (document.documentElement.style.fontSize = size), fontSize);
-      return (screen) => inspect(app.page, `${name}-${screen}`);
+      return (screen) => inspect(app, `${name}-${screen}`);
     };
 
     test('every screen with data is accessible and fits', async ({ app }) => {
       const look = await start(app, [...sampleWeek(), pro()]);
       await look('01-week');
       await app.box('Book the dentist').click();
+      await app.button('Undo').focus();
+      await look('02-undo');
+      await expect(app.button('Undo')).toBeVisible();
       await app.button(/^Cleared today/).click();
       await app.button(/^Later/).click();
       await app.page.mouse.wheel(0, 2000);

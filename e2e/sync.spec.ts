@@ -2,6 +2,7 @@ import { task } from '@/testing/builders';
 import { startProvider } from '@/testing/identityProvider';
 import { freePort, scratchFolder, startServer } from '@/testing/realServer';
 
+import { clientOf, pushFresh } from '../server/__tests__/client';
 import { DESKTOP, dec, expect, test } from './support/app';
 
 const withKey = (server) => `/#key=${server.key}`;
@@ -81,14 +82,32 @@ test('a pull leaves the line being typed alone, and a purchase unlocks the other
 });
 
 test('a slow server shows "Syncing", times out after 15 seconds, and is tried again', async ({ app, page, server }) => {
-  await page.route('**/graphql', () => undefined, { times: 1 });
+  await page.route('**/graphql', () => undefined);
   const asked = page.waitForRequest('**/graphql');
   await app.open({ path: `/settings#key=${server.key}` });
   await asked;
   await expect(app.text('Syncing')).toBeVisible();
   await page.clock.fastForward(15_000);
   await expect(app.text('Offline – changes saved')).toBeVisible();
+  await page.route('**/graphql', (route) => route.continue());
+  await expect(async () => {
+    await page.clock.fastForward(15_000);
+    await expect(app.text('Up to date')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
+});
+
+test('an app that is left alone pulls every 5 minutes', async ({ app, page, server }) => {
+  await app.open({ path: withKey(server) });
+  await app.openSettings();
   await expect(app.text('Up to date')).toBeVisible();
+  await app.button('Back').tap();
+  await app.settle();
+  await pushFresh(clientOf(server), [task('From afar', dec(9))]);
+  await page.clock.fastForward('03:00');
+  await app.settle();
+  await expect(app.box('From afar')).toBeHidden();
+  await page.clock.fastForward('02:00');
+  await expect(app.box('From afar')).toBeVisible();
 });
 
 test('an emptied server gets the device’s records again', async ({ app, page, server }) => {

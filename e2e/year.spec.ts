@@ -30,7 +30,7 @@ test('a past year’s goal can be skipped, edited, deleted and brought back', as
   await app.button('Previous year').tap();
   await app.skipBySwipe(app.box('Paint'));
   await expect(app.box('Paint')).toContainText('Skipped');
-  await page.waitForTimeout(200);
+  await app.settle();
   await app.button('Edit Paint').tap();
   await app.field('Text').fill('Paint the hall');
   await page.getByRole('radio', { name: 'March' }).tap();

@@ -61,6 +61,12 @@ export class App {
     await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   }
 
+  /** Runs the app's clock until nothing is left to move or time out, however slow the machine is. */
+  async settle() {
+    for (const wait of [1000, 10_000]) await this.page.clock.runFor(wait);
+    await this.page.waitForFunction(() => document.getAnimations().length === 0);
+  }
+
   box = (name) => this.page.getByRole('checkbox', { name, exact: true });
   button = (name) => this.page.getByRole('button', { name, exact: typeof name === 'string' });
   tab = (name) => this.page.getByRole('tab', { name });

@@ -1,5 +1,5 @@
 import { useSegments } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +18,7 @@ import { Type } from '@/components/Type';
 import { useKeyboardShown } from '@/hooks/useKeyboardShown';
 import { useUndoKey } from '@/hooks/useUndoKey';
 import { commonWords } from '@/i18n/common';
-import { dismissAnnouncement, undo, useAnnouncement } from '@/state/changeStore';
+import { dismissAnnouncement, undo, useAnnouncement, type Announcement } from '@/state/changeStore';
 
 const SHOWN_MS = 8000;
 const IN_MS = 150;
@@ -33,18 +33,26 @@ export function UndoBar(): ReactNode {
   const opacity = useSharedValue(0);
   const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useUndoKey(undo);
+  // The bar waits for someone who has reached Undo. Keyed by announcement, since a button that goes reports no blur.
+  const [heldFor, setHeldFor] = useState<Announcement | null>(null);
+  const isHeld = heldFor === announcement;
+  const [hold, release] = [() => setHeldFor(announcement), () => setHeldFor(null)];
+
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement.text);
+  }, [announcement]);
 
   useEffect(() => {
     if (!announcement) return undefined;
-    AccessibilityInfo.announceForAccessibility(announcement.text);
-    if (opacity.get() < 1) opacity.set(withTiming(1, { duration: IN_MS }));
+    opacity.set(withTiming(1, { duration: IN_MS }));
+    if (isHeld) return undefined;
     const shownFor = announcement.canUndo ? SHOWN_MS : SHOWN_MS / 2;
     const timers = [
       setTimeout(() => opacity.set(withTiming(0, { duration: OUT_MS })), shownFor),
       setTimeout(dismissAnnouncement, shownFor + OUT_MS),
     ];
     return () => timers.forEach(clearTimeout);
-  }, [announcement, opacity]);
+  }, [announcement, isHeld, opacity]);
 
   return (
     // Always mounted, since a browser reads out only changes inside a status region that it already knows.
@@ -55,7 +63,15 @@ export function UndoBar(): ReactNode {
             {announcement.text}
           </Type>
           {announcement.canUndo && (
-            <Tappable aria-label={commonWords.undo} onPress={undo} style={styles.action}>
+            <Tappable
+              aria-label={commonWords.undo}
+              onPress={undo}
+              onHoverIn={hold}
+              onHoverOut={release}
+              onFocus={hold}
+              onBlur={release}
+              style={styles.action}
+            >
               <Type variant="overline" tone="barAction">
                 {commonWords.undo}
               </Type>
