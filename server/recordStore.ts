@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Kysely } from 'kysely';
 
 import { stampAt } from '@/domain/calendar';
-import { keyOf, purge, purgeCutoff, type PlannerRecord } from '@/domain/records';
+import { keyOf, newestByKey, purge, purgeCutoff, type PlannerRecord } from '@/domain/records';
 import {
   BATCH_LIMIT,
   screenPush,
@@ -126,10 +126,7 @@ async function contest(
   space: string,
   records: readonly PlannerRecord[],
 ): Promise<{ winners: PlannerRecord[]; standing: unknown[] }> {
-  const offered = new Map<string, PlannerRecord>();
-  for (const record of records) {
-    if (record.updatedAt > (offered.get(keyOf(record))?.updatedAt ?? '')) offered.set(keyOf(record), record);
-  }
+  const offered = newestByKey(records);
   if (offered.size === 0) return { winners: [], standing: [] };
   const stored = await db
     .selectFrom('records')

@@ -49,6 +49,16 @@ export const UNSTAMPED = { updatedAt: EPOCH, deletedAt: null } as const;
 export const kindOf = (record: PlannerRecord): Kind => (record.kind === 'purged' ? record.was : record.kind);
 export const keyOf = (record: PlannerRecord): string => `${kindOf(record)}:${record.id}`;
 
+/** One version of each record, by key. The newest stamp wins, and on a tie the first. */
+export function newestByKey(records: Iterable<PlannerRecord>): Map<string, PlannerRecord> {
+  const newest = new Map<string, PlannerRecord>();
+  for (const record of records) {
+    const key = keyOf(record);
+    if (record.updatedAt > (newest.get(key)?.updatedAt ?? '')) newest.set(key, record);
+  }
+  return newest;
+}
+
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Now, unless that would not come after `previous`, as when a clock is behind. */

@@ -10,7 +10,7 @@ import { askToKeepStorage } from '@/services/device';
 import { catalog, database, newId } from './database';
 import { usePro } from './proStore';
 import { useToday } from './todayStore';
-import { untouchedSessions } from './weekStore';
+import { untouchedSession } from './weekStore';
 
 const UNDO_DEPTH = 50;
 
@@ -40,9 +40,8 @@ export const dismissAnnouncement = (): void => useAnnouncement.setState({ curren
 export function save(records: readonly PlannerRecord[], description?: string): boolean {
   if (usePro.getState().isViewOnly || records.length === 0) return false;
   if (description) {
-    const untouched = untouchedSessions();
     const before = (record: PlannerRecord): PlannerRecord | undefined =>
-      database.ledger.entryFor(record)?.record ?? untouched.get(record.id);
+      database.ledger.entryFor(record)?.record ?? untouchedSession(record.id);
     undoStack.push(records.map((after) => ({ before: before(after), after })));
     undoStack.splice(0, undoStack.length - UNDO_DEPTH);
     announce(description, true);

@@ -5,6 +5,7 @@ import { habitsInOrder } from '@/domain/habits';
 import { DEFAULT_LIST, compareText, type Habit, type Kind, type List, type Settings } from '@/domain/records';
 
 import { catalog, database } from './database';
+import { reuse } from './reuse';
 
 /** What a task's row shows of other records. */
 export interface RowLabels {
@@ -23,7 +24,7 @@ interface PlannerState {
   revision: number;
 }
 
-function readSmallRecords(): Pick<PlannerState, 'lists' | 'habits' | 'labels'> {
+function readSmallRecords(last?: RowLabels): Pick<PlannerState, 'lists' | 'habits' | 'labels'> {
   const lists = [...catalog.live.list.values()].sort((a, b) => a.sortOrder - b.sortOrder || compareText(a.id, b.id));
   const habitsBySeries = new Map<string, Habit>();
   for (const { id, habitId } of catalog.series.values()) {
@@ -31,7 +32,11 @@ function readSmallRecords(): Pick<PlannerState, 'lists' | 'habits' | 'labels'> {
     if (habit) habitsBySeries.set(id, habit);
   }
   const listNames = new Map(lists.filter(({ id }) => id !== DEFAULT_LIST.id).map(({ id, name }) => [id, name]));
-  return { lists, habits: habitsInOrder(catalog), labels: { listNames, habitsBySeries } };
+  const labels = reuse(last, {
+    listNames: reuse(last?.listNames, listNames),
+    habitsBySeries: reuse(last?.habitsBySeries, habitsBySeries),
+  });
+  return { lists, habits: habitsInOrder(catalog), labels };
 }
 
 export const usePlanner = create<PlannerState>(() => ({
@@ -42,10 +47,10 @@ export const usePlanner = create<PlannerState>(() => ({
 }));
 
 export function refreshPlanner(kinds: ReadonlySet<Kind>): void {
-  usePlanner.setState(({ revision }) => ({
+  usePlanner.setState(({ revision, labels }) => ({
     health: database.health,
     settings: catalog.settings,
-    ...((kinds.has('list') || kinds.has('habit') || kinds.has('rule')) && readSmallRecords()),
+    ...((kinds.has('list') || kinds.has('habit') || kinds.has('rule')) && readSmallRecords(labels)),
     revision: revision + (kinds.size > 0 ? 1 : 0),
   }));
 }

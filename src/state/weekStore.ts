@@ -2,14 +2,16 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { Kind, Task } from '@/domain/records';
-import { displayedWeek, projectSessions, type Projection } from '@/domain/sessions';
+import { displayedWeek, projectSessions, type Projection, type Session } from '@/domain/sessions';
 import { buildWeek, tasksIn, weeksOnScreen, type DayPlan, type WeekView } from '@/domain/week';
 import { isInFront, onForegroundChange } from '@/services/device';
 
 import { catalog, database } from './database';
+import { reuse } from './reuse';
 import { useToday } from './todayStore';
 
 let projections: Projection[] = [];
+let untouched = new Map<string, Session>();
 
 export const useWeek = create<WeekView>(() => buildWeek(catalog, projections, useToday.getState()));
 
@@ -18,11 +20,11 @@ const startsOnScreen = (): string[] => weeksOnScreen(useToday.getState().date, c
 /** Leave `kinds` out when the day has changed. Groups that did not change keep their identity, and so are not redrawn. */
 export function refreshWeek(kinds?: ReadonlySet<Kind>): void {
   if (!kinds || kinds.has('rule') || kinds.has('week') || kinds.has('settings')) {
-    const known = new Map(projections.map(({ task }) => [task.id, task]));
     projections = projectSessions(catalog, startsOnScreen()).map(({ task, day }) => ({
-      task: reuse(known.get(task.id), task),
+      task: reuse(untouched.get(task.id), task),
       day,
     }));
+    untouched = new Map(projections.map(({ task }) => [task.id, task]));
   } else if (!kinds.has('task')) return;
 
   const next = buildWeek(catalog, projections, useToday.getState());
@@ -34,8 +36,6 @@ export function refreshWeek(kinds?: ReadonlySet<Kind>): void {
     later: reuse(last.later, next.later),
   }));
 }
-
-const reuse = <T>(last: T | undefined, next: T): T => (last !== undefined && shallow(last, next) ? last : next);
 
 const reuseDays = (last: DayPlan[], next: DayPlan[]): DayPlan[] =>
   reuse(
@@ -64,4 +64,4 @@ export function trackDisplayedWeeks(): () => void {
 export const findTask = (id: string): Task | undefined =>
   catalog.live.task.get(id) ?? tasksIn(useWeek.getState()).find((task) => task.id === id);
 
-export const untouchedSessions = (): Map<string, Task> => new Map(projections.map(({ task }) => [task.id, task]));
+export const untouchedSession = (id: string): Task | undefined => untouched.get(id);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { nextTurn } from '@/data/fold';
-import { keyOf, type PlannerRecord } from '@/domain/records';
+import { newestByKey, type PlannerRecord } from '@/domain/records';
 import { FORMAT, checkRecord } from '@/domain/schema';
 
 export const IMPORT_LIMIT_BYTES = 50 * 1024 * 1024;
@@ -71,22 +71,19 @@ export async function readExport(
   }
 
   const total = SECTION_NAMES.reduce((sum, name) => sum + file.output[name].length, 0);
-  const newest = new Map<string, PlannerRecord>();
-  let checked = 0;
+  const checked: PlannerRecord[] = [];
   for (const section of SECTION_NAMES) {
     for (const [index, item] of file.output[section].entries()) {
       const result = checkRecord(withOurFields(SECTIONS[section], Object(item)));
       if ('badField' in result) return { cause: 'badRecord', section, position: index + 1, field: result.badField };
-      const key = keyOf(result.record);
-      if (result.record.updatedAt > (newest.get(key)?.updatedAt ?? '')) newest.set(key, result.record);
-      checked += 1;
-      if (checked % IMPORT_STEP === 0) {
-        onProgress(checked / total);
+      checked.push(result.record);
+      if (checked.length % IMPORT_STEP === 0) {
+        onProgress(checked.length / total);
         await nextTurn();
       }
     }
   }
-  return [...newest.values()];
+  return [...newestByKey(checked).values()];
 }
 
 /** A file may leave out the fields that only this app's own bookkeeping needs. */
