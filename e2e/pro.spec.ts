@@ -91,6 +91,14 @@ test('a simulated expiry ends Pro while the app is open', async ({ app, page }) 
 test.describe('on desktop', () => {
   test.use({ ...DESKTOP, viewport: { width: 420, height: 800 }, locale: 'de-DE' });
 
+  test('a line that is being typed when Pro ends is saved', async ({ app, page }) => {
+    await app.open({ records: [pro(`${dec(9)}T11:00:00.000Z`)] });
+    await app.entry(dec(9)).fill('Half a thought');
+    await page.clock.fastForward('01:01:00');
+    await expect(app.button('Unlock Pro')).toBeVisible();
+    await app.expectDay(dec(9), ['Half a thought']);
+  });
+
   test('acceptance 12: free is view-only at any width, until a purchase', async ({ app, page }) => {
     const records = [
       task('A', dec(7)),

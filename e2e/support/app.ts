@@ -112,20 +112,29 @@ export class App {
   }
 
   /** Drags a finger from the middle of `target`. */
-  async swipe(target, dx, dy = 0) {
-    await target.tap({ trial: true });
-    const box = await target.boundingBox();
-    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  async swipe(target, dx, dy = 0, steps = 12) {
     const cdp = await this.page.context().newCDPSession(this.page);
-    await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-    for (let step = 1; step <= 12; step += 1) {
-      await cdp.send('Input.dispatchTouchEvent', {
-        type: 'touchMove',
-        touchPoints: [{ x: x + (dx * step) / 12, y: y + (dy * step) / 12 }],
+    const finger = (type, ...touchPoints) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
+    let x, y;
+    // A gap that is closing can move the row between aiming and touching.
+    await expect(async () => {
+      await target.tap({ trial: true });
+      await target.evaluate((node) => {
+        node.wasTouched = false;
+        node.addEventListener('pointerdown', () => (node.wasTouched = true), { once: true });
       });
+      const box = await target.boundingBox();
+      [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+      await finger('touchStart', { x, y });
+      const hasLanded = await target.evaluate((node) => node.wasTouched);
+      if (!hasLanded) await finger('touchCancel');
+      expect(hasLanded).toBe(true);
+    }).toPass({ timeout: 15_000 });
+    for (let step = 1; step <= steps; step += 1) {
+      await finger('touchMove', { x: x + (dx * step) / steps, y: y + (dy * step) / steps });
       await this.page.waitForTimeout(16);
     }
-    await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await finger('touchEnd');
     await cdp.detach();
   }
 

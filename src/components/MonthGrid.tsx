@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
   FIRST_YEAR,
   LAST_YEAR,
+  addDays,
   daysOfMonth,
   firstOfMonth,
   monthOf,
@@ -28,15 +29,34 @@ interface Props {
   onPick: (day: Day) => void;
 }
 
+const DAYS_BY_KEY: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1, ArrowUp: -7, ArrowDown: 7 };
+const MONTH_RANGE = [FIRST_YEAR * 12, LAST_YEAR * 12 + 11] as const;
+
+const monthCountOf = (day: Day): number => yearOf(day) * 12 + monthOf(day) - 1;
+const takeFocus = (cell: View | null): void => cell?.focus();
+
 export function MonthGrid({ today, current, weekStart, onPick }: Props): ReactNode {
   const styles = useStyles();
   const opensOn = current > today ? current : today;
-  const [monthCount, setMonthCount] = useState(yearOf(opensOn) * 12 + monthOf(opensOn) - 1);
+  const [monthCount, setMonthCount] = useState(monthCountOf(opensOn));
+  const [focused, setFocused] = useState<Day | null>(null);
   const [year, month] = [Math.floor(monthCount / 12), (monthCount % 12) + 1];
   const weekdays = weekdaysFrom(weekStart);
   const first = firstOfMonth(year, month);
   const days = daysOfMonth(year, month);
   const lead = weekdays.indexOf(weekdayOf(first));
+
+  // From the month's arrows, the first key press only enters the grid. Phones ignore this prop.
+  const onKeyDown = (event: KeyboardEvent): void => {
+    const step = DAYS_BY_KEY[event.key];
+    if (!step) return;
+    event.preventDefault();
+    const aim = focused ? addDays(focused, step) : days.includes(opensOn) ? opensOn : first;
+    const day = aim === current ? addDays(aim, focused ? step : 1) : aim;
+    if (yearOf(day) < FIRST_YEAR || yearOf(day) > LAST_YEAR) return;
+    setMonthCount(monthCountOf(day));
+    setFocused(day);
+  };
 
   const cell = (day: Day | undefined, key: number): ReactNode =>
     day === undefined ? (
@@ -44,6 +64,9 @@ export function MonthGrid({ today, current, weekStart, onPick }: Props): ReactNo
     ) : (
       <Tappable
         key={day}
+        ref={day === focused ? takeFocus : undefined}
+        onFocus={() => setFocused(day)}
+        onBlur={() => setFocused((last) => (last === day ? null : last))}
         testID={day === current ? undefined : `move-${day}`}
         aria-label={spokenDate(day)}
         disabled={day === current}
@@ -57,12 +80,12 @@ export function MonthGrid({ today, current, weekStart, onPick }: Props): ReactNo
     );
 
   return (
-    <View style={styles.calendar}>
+    <View {...{ onKeyDown }} style={styles.calendar}>
       <Stepper
         text={monthAndYear(first)}
         labels={[commonWords.previousMonth, commonWords.nextMonth]}
         value={monthCount}
-        range={[FIRST_YEAR * 12, LAST_YEAR * 12 + 11]}
+        range={MONTH_RANGE}
         onChange={setMonthCount}
       />
       <View style={styles.week} aria-hidden>

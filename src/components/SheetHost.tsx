@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { commonWords } from '@/i18n/common';
 
 import { Button } from './Button';
-import { enterDialog } from './dialogFocus';
+import { choiceKeys, enterDialog } from './dialogFocus';
 import { MenuRow } from './MenuRow';
 import { SheetContext, type PresentSheet, type SheetContent } from './sheetContext';
 import { COLUMN_WIDTH, corner, space, styleHook } from './theme';
@@ -79,7 +79,7 @@ function Contents({ content, present, onCancel }: Props & { onCancel: () => void
         )}
       </View>
       {content.choices && (
-        <View style={styles.choices}>
+        <View {...choiceKeys} style={styles.choices}>
           {content.choices.map((choice, index) => (
             <MenuRow
               key={index}

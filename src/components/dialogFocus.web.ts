@@ -1,4 +1,5 @@
-import type { View } from 'react-native';
+import type { KeyboardEvent } from 'react';
+import type { View, ViewProps } from 'react-native';
 
 /** Names the dialog, which the sheet library has no prop for, and puts the keyboard on its first choice. */
 export function enterDialog(content: View, title: string): void {
@@ -8,3 +9,14 @@ export function enterDialog(content: View, title: string): void {
   const options = { preventScroll: true, ...(matchMedia('(pointer: coarse)').matches && { focusVisible: false }) };
   element.querySelector<HTMLElement>('button:not(:disabled), [tabindex="0"]')?.focus(options);
 }
+
+/** For a sheet's list of choices, so that Up and Down go through it. */
+export const choiceKeys = {
+  onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    const step = { ArrowUp: -1, ArrowDown: 1 }[event.key];
+    if (!step) return;
+    event.preventDefault();
+    const choices = [...event.currentTarget.children] as HTMLElement[];
+    choices[choices.indexOf(event.target as HTMLElement) + step]?.focus();
+  },
+} as ViewProps;

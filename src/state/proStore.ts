@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import type { Note } from '@/data/notes';
@@ -38,7 +39,10 @@ export const useViewOnly = (): boolean => usePro((state) => state.isViewOnly);
 export function refreshPro(): void {
   const bought = [database.note(CACHED_ENTITLEMENT), ...catalog.live.purchase.values()];
   const { isPro, plan, expiresAt } = entitlementFrom(bought, stampAt(Date.now()));
-  usePro.setState({ isPro, plan, expiresAt, isViewOnly: isDesktop && !isPro });
+  const isViewOnly = isDesktop && !isPro;
+  // Leaving a line saves it, which must happen while saving is still allowed.
+  if (isViewOnly && !usePro.getState().isViewOnly) Keyboard.dismiss();
+  usePro.setState({ isPro, plan, expiresAt, isViewOnly });
 }
 
 /** Caches the store's answer, and records the purchase so that sync takes it to the other devices. */
