@@ -70,6 +70,12 @@ test('a short swipe does nothing', async ({ app, page }) => {
   await expect(app.button('Undo')).toBeHidden();
 });
 
+test('a swipe counts in full when a busy device reports it in two steps', async ({ app }) => {
+  await app.open({ records: [task('Iron', dec(9))] });
+  await app.swipe(app.row('Iron'), -120, 0, 2);
+  await expect(app.row('Iron')).toContainText('Skipped');
+});
+
 test('a mouse drag that starts on the box skips, and neither ticks nor opens', async ({ app, page }) => {
   await page.setViewportSize({ width: 1100, height: 800 });
   await app.open({ records: [task('Iron', dec(9))] });
@@ -169,6 +175,32 @@ test.describe('on desktop', () => {
       await expect(app.button('Undo')).toBeHidden();
     });
   }
+
+  test('arrow keys go through the Move sheet and its month, past the task’s own day', async ({ app, page }) => {
+    await app.open({ records: [pro(), task('Iron', dec(11))] });
+    await app.box('Iron').press('m');
+    await expect(app.choice('Today')).toBeFocused();
+    for (const key of ['Up', 'Down', 'Down', 'Up']) await page.keyboard.press(`Arrow${key}`);
+    await expect(app.choice('Tomorrow')).toBeFocused();
+    await app.choice('Another date').press('Enter');
+    await expect(app.choice('Previous month')).toBeFocused();
+    const route = [
+      ['Down', dec(12)],
+      ['Left', dec(10)],
+      ['Up', dec(3)],
+      ['Up', '2026-11-26'],
+      ['Right', '2026-11-27'],
+      ['Down', dec(4)],
+      ['Down', dec(18)],
+    ];
+    for (const [key, day] of route) {
+      await page.keyboard.press(`Arrow${key}`);
+      await expect(page.getByTestId(`move-${day}`)).toBeFocused();
+    }
+    await page.keyboard.press('Enter');
+    await app.button(/^Later/).click();
+    await app.expectDates('Iron', [dec(18)]);
+  });
 
   test('the whole job works by keyboard alone', async ({ app, page }) => {
     await app.open({ records: [pro(), ...overdueTasks(4, dec(9))] });

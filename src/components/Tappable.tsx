@@ -6,6 +6,8 @@ import { feel, type Feel } from '@/services/haptics';
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => void;
   haptic?: Feel | null;
+  /** False where a press has turned into a drag. */
+  dims?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
@@ -15,6 +17,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' 
 export function Tappable({
   role = 'button',
   haptic = 'press',
+  dims = true,
   onPress,
   style,
   disabled,
@@ -37,7 +40,7 @@ export function Tappable({
       role={role}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [style, pressed && dims && styles.pressed]}
     />
   );
 }

@@ -9,7 +9,7 @@ import { IconButton } from '../Button';
 import { Tappable } from '../Tappable';
 import { space } from '../theme';
 import { Type } from '../Type';
-import { RowFrame, type RowPlacement } from './RowFrame';
+import { RowFrame, type RowPlacement, type RowTouch } from './RowFrame';
 import type { RowAction } from './rowTypes';
 import { TickBox } from './TickBox';
 
@@ -47,7 +47,7 @@ export function CheckRow({ item, isViewOnly, ...frame }: Props): ReactNode {
     setStatus(status === 'done' ? 'open' : 'done');
   };
 
-  const content = (mayPress: () => boolean): ReactNode => (
+  const content = ({ isDragged, mayPress }: RowTouch): ReactNode => (
     <>
       <Tappable
         role="checkbox"
@@ -55,6 +55,7 @@ export function CheckRow({ item, isViewOnly, ...frame }: Props): ReactNode {
         aria-label={text}
         {...screenReader}
         tabIndex={tabIndex}
+        dims={!isDragged}
         disabled={isViewOnly}
         haptic={null}
         onPress={() => mayPress() && toggle()}
@@ -67,6 +68,7 @@ export function CheckRow({ item, isViewOnly, ...frame }: Props): ReactNode {
         <Tappable
           {...screenReader}
           tabIndex={tabIndex}
+          dims={!isDragged}
           haptic={null}
           onPress={() => mayPress() && item.open()}
           style={styles.body}

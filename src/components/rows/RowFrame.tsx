@@ -1,12 +1,12 @@
 import { useRef, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import type { Presence } from '@/hooks/useRowPresence';
 
 import { Button } from '../Button';
-import { ROW_HEIGHT, TARGET, space, styleHook } from '../theme';
+import { TARGET, space, styleHook } from '../theme';
 import type { RowAction } from './rowTypes';
 import { SwipePanel } from './SwipePanel';
 import { useRowMotion } from './useRowMotion';
@@ -18,6 +18,12 @@ export interface RowPlacement {
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
+export interface RowTouch {
+  isDragged: boolean;
+  /** False right after a drag, and while the row is leaving. */
+  mayPress: () => boolean;
+}
+
 interface Props extends RowPlacement {
   testID?: string;
   isRed?: boolean;
@@ -25,8 +31,7 @@ interface Props extends RowPlacement {
   hasEndButton?: boolean;
   /** What a swipe to the left does, and to the right. */
   swipes?: readonly [left: RowAction, right: RowAction];
-  /** `mayPress` is false right after a drag, and while the row is leaving. */
-  children: (mayPress: () => boolean) => ReactNode;
+  children: (touch: RowTouch) => ReactNode;
 }
 
 /** Everything about a row that moves: swiping, arriving, leaving, and the buttons that hover or focus brings up. */
@@ -36,45 +41,42 @@ export function RowFrame({ phase, onLayout, testID, isRed, hasEndButton, swipes,
   const isLeaving = phase === 'leaving';
   const { gesture, offset, drag, wasDragged } = useSwipe(isLeaving ? undefined : swipes);
   const { showsButtons, rowProps, runFromButton } = useRowPointer(row, swipes ?? [], isLeaving);
-  const motion = useRowMotion(row, phase);
-  const following = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const surface = isRed ? styles.red : styles.plain;
+  const motion = useRowMotion(row, phase, offset);
 
+  // One animated view does it all, since each one more adds much to the cost of mounting a row.
   return (
-    <Animated.View
-      ref={row}
-      {...rowProps}
-      testID={isLeaving ? undefined : testID}
-      aria-hidden={isLeaving}
-      onLayout={onLayout}
-      style={[styles.frame, motion]}
-    >
-      {drag && swipes && <SwipePanel action={swipes[drag.side === 'left' ? 0 : 1]} {...drag} />}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.row, surface, following]}>
-          {children(() => !isLeaving && !wasDragged())}
-          {showsButtons && swipes && !drag && (
-            <View style={[styles.buttons, surface, hasEndButton && styles.beforeEndButton]}>
-              {swipes.map((action) => (
-                <Button
-                  key={action.shortcut}
-                  label={action.label}
-                  look="bare"
-                  tone={action.tone}
-                  onPress={() => runFromButton(action)}
-                />
-              ))}
-            </View>
-          )}
-        </Animated.View>
-      </GestureDetector>
-    </Animated.View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <Animated.View
+        ref={row}
+        {...rowProps}
+        testID={isLeaving ? undefined : testID}
+        aria-hidden={isLeaving}
+        onLayout={onLayout}
+        style={[styles.row, isLeaving && !drag && styles.closing, motion]}
+      >
+        {children({ isDragged: drag !== null, mayPress: () => !isLeaving && !wasDragged() })}
+        {drag && swipes && <SwipePanel action={swipes[drag.side === 'left' ? 0 : 1]} {...drag} />}
+        {showsButtons && swipes && !drag && (
+          <View style={[styles.buttons, isRed ? styles.red : styles.plain, hasEndButton && styles.beforeEndButton]}>
+            {swipes.map((action) => (
+              <Button
+                key={action.shortcut}
+                label={action.label}
+                look="bare"
+                tone={action.tone}
+                onPress={() => runFromButton(action)}
+              />
+            ))}
+          </View>
+        )}
+      </Animated.View>
+    </GestureDetector>
   );
 }
 
 const useStyles = styleHook((colours) => ({
-  frame: { overflow: 'hidden' },
-  row: { minHeight: ROW_HEIGHT, flexDirection: 'row' },
+  row: { flexDirection: 'row' },
+  closing: { overflow: 'hidden' },
   beforeEndButton: { right: TARGET + space[4] },
   plain: { backgroundColor: colours.card },
   red: { backgroundColor: colours.redTint },

@@ -6,7 +6,7 @@ import { space, useColours } from '../theme';
 import { Type } from '../Type';
 import type { RowAction } from './rowTypes';
 
-/** What a swipe uncovers. It fills with colour once letting go would act. */
+/** What a swipe pulls in after the row. It fills with colour once letting go would act. */
 export function SwipePanel({
   action,
   side,
@@ -19,7 +19,7 @@ export function SwipePanel({
   const backgroundColor = useColours()[isArmed ? action.tone : (`${action.tone}Tint` as const)];
   const ink = isArmed ? 'onBrand' : action.tone;
   return (
-    <View aria-hidden style={[styles.panel, side === 'left' && styles.atEnd, { backgroundColor }]}>
+    <View aria-hidden style={[styles.panel, styles[side], { backgroundColor }]}>
       <Icon name={action.icon} size={18} tone={ink} />
       <Type variant="label" tone={ink}>
         {action.label}
@@ -31,11 +31,14 @@ export function SwipePanel({
 const styles = StyleSheet.create({
   panel: {
     position: 'absolute',
-    inset: 0,
+    top: 0,
+    bottom: 0,
+    width: '100%',
     paddingHorizontal: space[12],
     flexDirection: 'row',
     alignItems: 'center',
     gap: space[4],
   },
-  atEnd: { justifyContent: 'flex-end' },
+  left: { left: '100%' },
+  right: { right: '100%', justifyContent: 'flex-end' },
 });

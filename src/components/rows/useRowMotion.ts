@@ -1,14 +1,20 @@
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { ROW_COLLAPSE_MS, ROW_HOLD_MS, type Presence } from '@/hooks/useRowPresence';
+
+import { ROW_HEIGHT } from '../theme';
 
 /** Stands for "no limit", since an animated style can't go back to having none. */
 const ANY_HEIGHT = 9999;
 
-/** Fades a new row in, and closes the gap behind one that leaves. */
-export function useRowMotion(row: RefObject<View | null>, phase: Presence<unknown>['phase']): object {
+/** Fades a new row in, slides it by a swipe's `offset`, and closes the gap behind one that leaves. */
+export function useRowMotion(
+  row: RefObject<View | null>,
+  phase: Presence<unknown>['phase'],
+  offset: SharedValue<number>,
+): object {
   const opacity = useSharedValue(phase === 'entering' ? 0.3 : 1);
   const maxHeight = useSharedValue(ANY_HEIGHT);
   const isLeaving = phase === 'leaving';
@@ -33,5 +39,10 @@ export function useRowMotion(row: RefObject<View | null>, phase: Presence<unknow
     };
   }, [isLeaving, maxHeight, opacity, row]);
 
-  return useAnimatedStyle(() => ({ opacity: opacity.get(), maxHeight: maxHeight.get() }));
+  return useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    minHeight: Math.min(ROW_HEIGHT, maxHeight.get()),
+    maxHeight: maxHeight.get(),
+    transform: [{ translateX: offset.get() }],
+  }));
 }

@@ -8,7 +8,7 @@ import { feel } from '@/services/haptics';
 import type { RowAction } from './rowTypes';
 
 /** How far a row must be dragged for letting go to act. */
-const THRESHOLD = 72;
+const THRESHOLD = 80;
 const SETTLE_MS = 160;
 
 interface Swipe {
@@ -22,6 +22,7 @@ interface Swipe {
 
 export function useSwipe(actions: readonly [left: RowAction, right: RowAction] | undefined): Swipe {
   const offset = useSharedValue(0);
+  const origin = useSharedValue(0);
   const stage = useSharedValue(0);
   const [drag, setDrag] = useState<Swipe['drag']>(null);
   const latest = useRef({ actions, isDragging: false });
@@ -47,9 +48,13 @@ export function useSwipe(actions: readonly [left: RowAction, right: RowAction] |
       .enabled(isEnabled)
       .activeOffsetX([-12, 12])
       .failOffsetY([-12, 12])
-      .onUpdate(({ translationX }) => {
-        offset.set(translationX);
-        const reached = (translationX < 0 ? -1 : 1) * (Math.abs(translationX) >= THRESHOLD ? 2 : 1);
+      .maxPointers(1)
+      .onTouchesDown(({ allTouches }) => origin.set(allTouches[0]?.absoluteX ?? 0))
+      .onUpdate(({ absoluteX }) => {
+        // Not `translationX`, which starts at activation: on a busy device, half the swipe can be over by then.
+        const distance = absoluteX - origin.get();
+        offset.set(distance);
+        const reached = (distance < 0 ? -1 : 1) * (Math.abs(distance) >= THRESHOLD ? 2 : 1);
         if (reached !== stage.get()) scheduleOnRN(onStage, reached);
         stage.set(reached);
       })
@@ -59,7 +64,7 @@ export function useSwipe(actions: readonly [left: RowAction, right: RowAction] |
         offset.set(withTiming(0, { duration: SETTLE_MS }));
       });
     /* eslint-enable react-hooks/refs */
-  }, [isEnabled, offset, stage]);
+  }, [isEnabled, offset, origin, stage]);
 
   return { gesture, offset, drag, wasDragged: () => latest.current.isDragging };
 }
