@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import type { Presence } from '@/hooks/useRowPresence';
 
 import { ROW_HEIGHT } from '../theme';
 import { useViewport } from '../viewport';
+import { RowLimit } from './FirstScreenful';
 
 /** A group up to this long is mounted whole. */
 const SHORT_GROUP = 60;
@@ -54,7 +55,8 @@ export function RowWindow<T>({ rows, renderRow }: Props<T>): ReactNode {
     return viewport.watch(follow);
   }, [heights, isLong, rows, viewport]);
 
-  const { start, end } = isLong ? range : { start: 0, end: rows.length };
+  const start = isLong ? range.start : 0;
+  const end = Math.min(isLong ? range.end : rows.length, start + useContext(RowLimit));
   const spacer = (hidden: readonly Presence<T>[]): ReactNode =>
     hidden.length > 0 && (
       <View style={{ height: hidden.reduce((sum, { id }) => sum + (heights.get(id) ?? ROW_HEIGHT), 0) }} />

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { LINE_BREAK, PASTE_LINE_LIMIT, TEXT_LIMIT, linesOf, problemWith } from '@/domain/text';
@@ -36,9 +36,13 @@ export function useLineDraft(onSave: (lines: string[]) => void, saveOn: unknown)
   useEffect(() => {
     line.current.onSave = onSave;
   });
-  useFocusEffect(useCallback(() => leave, [leave]));
+  const navigation = useNavigation();
   const hasText = text !== '';
-  useEffect(() => (hasText ? onForegroundChange((isInFront) => isInFront || leave()) : undefined), [hasText, leave]);
+  useEffect(() => {
+    if (!hasText) return undefined;
+    const stops = [navigation.addListener('blur', leave), onForegroundChange((isInFront) => isInFront || leave())];
+    return () => stops.forEach((stop) => stop());
+  }, [hasText, leave, navigation]);
 
   const hasJustSaved = (): boolean => Math.abs(Date.now() - line.current.savedAt) < CLEAR_RACE_MS;
   const problem = problemWith(text, TEXT_LIMIT);

@@ -3,7 +3,7 @@ import { Stack } from 'expo-router/stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,13 +22,18 @@ import { UndoBar } from './UndoBar';
 
 export function AppShell(): ReactNode {
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);
+  return <Frame isWaitingForFonts={WAIT_FOR_FONTS && !hasFonts && fontError === null} />;
+}
+
+// Memoised, so that fonts arriving in a browser don't redraw the navigators.
+const Frame = memo(function Frame({ isWaitingForFonts }: { isWaitingForFonts: boolean }): ReactNode {
   const phase = usePlanner(({ health }) => (health.phase === 'complete' ? 'ready' : health.phase));
   const appearance = usePlanner((state) => state.settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const backgroundColor = COLOURS[scheme].page;
   const { top, left, right } = useSafeAreaInsets();
-  const isDrawable = phase !== 'opening' && (hasFonts || fontError !== null || !WAIT_FOR_FONTS);
+  const isDrawable = phase !== 'opening' && !isWaitingForFonts;
   const isReady = isDrawable && phase === 'ready';
 
   useEffect(() => {
@@ -59,7 +64,7 @@ export function AppShell(): ReactNode {
       </GestureHandlerRootView>
     </SchemeContext>
   );
-}
+});
 
 function AfterFirstFrame(): ReactNode {
   const hasPainted = useHasPainted();

@@ -2,10 +2,10 @@ import { useCallback, type ReactNode } from 'react';
 
 import { Page } from '@/components/Page';
 import { Spinner } from '@/components/Placeholder';
+import { FirstScreenful } from '@/components/rows/FirstScreenful';
 import { Hint } from '@/components/Section';
 import { YearStepper } from '@/components/Stepper';
 import { TitleBar } from '@/components/TitleBar';
-import { useFirstScreenful } from '@/components/useFirstScreenful';
 import { GOAL_MONTHS, goalsOfYear } from '@/domain/goals';
 import { commonWords } from '@/i18n/common';
 import { goalWords } from '@/i18n/progress';
@@ -17,19 +17,21 @@ import { GoalSection } from './GoalSection';
 export function YearScreen(): ReactNode {
   const [year, setYear] = useShownYear();
   const goals = useHistory(useCallback((catalog) => goalsOfYear(catalog, year), [year]));
-  const monthLimit = useFirstScreenful(
-    GOAL_MONTHS.map((month) => goals?.filter((goal) => goal.month === month).length ?? 0),
-  );
   return (
     <Page>
       <TitleBar isTab title={commonWords.tabs.year} />
       <YearStepper year={year} onChange={setYear} />
       {!goals && <Spinner />}
       {goals?.length === 0 && <Hint>{goalWords.empty(year)}</Hint>}
-      {goals &&
-        GOAL_MONTHS.slice(0, monthLimit).map((month) => (
-          <GoalSection key={`${year}/${month}`} year={year} month={month} yearsGoals={goals} />
-        ))}
+      {goals && (
+        <FirstScreenful
+          parts={GOAL_MONTHS.map((month) => ({
+            key: `${year}/${month}`,
+            rowCount: goals.filter((goal) => goal.month === month).length,
+            content: <GoalSection year={year} month={month} yearsGoals={goals} />,
+          }))}
+        />
+      )}
     </Page>
   );
 }
