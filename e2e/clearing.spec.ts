@@ -163,6 +163,16 @@ test.describe('on desktop', () => {
     await expect(app.button('Unskip')).toBeVisible();
   });
 
+  test('only the row under the pointer has buttons, even where the browser reports no leave', async ({ app, page }) => {
+    await page.addInitScript(() => addEventListener('pointerout', (event) => event.stopPropagation(), true));
+    await app.open({ records: [pro(), task('Iron', dec(9)), task('Post', dec(9))] });
+    await app.row('Iron').hover();
+    await expect(app.row('Iron')).toContainText('Move');
+    await app.row('Post').hover();
+    await expect(app.row('Post')).toContainText('Move');
+    await expect(app.row('Iron')).toHaveText('Iron');
+  });
+
   for (const reach of ['hover', 'focus']) {
     test(`Undo waits as long as it has ${reach}`, async ({ app }) => {
       await app.open({ records: [pro(), task('Iron', dec(9))] });

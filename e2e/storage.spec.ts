@@ -69,3 +69,27 @@ test('data in a newer format is left untouched, with a message', async ({ app, p
   await page.waitForTimeout(2500);
   expect(await app.stored()).toEqual(values);
 });
+
+test('a browser that can’t be asked to keep storage still saves', async ({ app, page }) => {
+  await page.addInitScript(() => delete Navigator.prototype.storage);
+  await app.open();
+  await app.add(dec(9), 'One');
+  await app.restart();
+  await app.expectDay(dec(9), ['One']);
+});
+
+test('over plain HTTP the app says that it needs HTTPS, and takes no text that it would lose', async ({
+  app,
+  page,
+  server,
+}) => {
+  // The made-up host is answered here, from the test's own server.
+  const origin = 'http://planner.test';
+  await page.route(`${origin}/**`, async (route) =>
+    route.fulfill({ response: await page.request.get(route.request().url().replace(origin, server.origin)) }),
+  );
+  await page.goto(origin);
+  await expect(page.getByRole('alert')).toContainText('https://');
+  await expect(app.page.getByRole('textbox')).toHaveCount(0);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});

@@ -41,6 +41,7 @@ export const commonWords = {
     saved: (text: string): string => `Saved “${text}”`,
   },
   storage: {
+    lacksHttps: 'This browser can’t save your planner at an http:// address. Open it at its https:// address instead.',
     saveFailing:
       'Your latest changes couldn’t be saved. This device’s storage may be full. Keep the app open and free some space: it keeps trying.',
     foundDamage:

@@ -2,6 +2,8 @@ import { AppState } from 'react-native';
 
 export const isDesktop: boolean = false;
 
+export const lacksHttps: boolean = false;
+
 /** Calls back when the app comes to the front (true) or leaves it (false). Returns a function that stops it. */
 export function onForegroundChange(listener: (isInFront: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));

@@ -6,6 +6,9 @@ export const isDesktop: boolean = isComputer({
   hasCoarsePointer: matchMedia('(pointer: coarse)').matches,
 });
 
+/** Over plain HTTP, a browser withholds the ids and locks that saving needs. */
+export const lacksHttps: boolean = !isSecureContext;
+
 export const isInFront = (): boolean => document.visibilityState !== 'hidden';
 
 export function onForegroundChange(listener: (isInFront: boolean) => void): () => void {
@@ -16,7 +19,7 @@ export function onForegroundChange(listener: (isInFront: boolean) => void): () =
   return () => stop.abort();
 }
 
-/** Without this, a browser that is short of space may clear the site's data. */
+/** Without this, a browser that is short of space may clear the site's data. WebKitGTK has no way to ask. */
 export function askToKeepStorage(): void {
-  void navigator.storage.persist();
+  void navigator.storage?.persist();
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type FocusEvent, type KeyboardEvent, type PointerEvent } from 'react';
+import { useEffect, useLayoutEffect, useState, type FocusEvent, type KeyboardEvent, type PointerEvent } from 'react';
 import type { ViewProps } from 'react-native';
 
 import { claimSidewaysTouches } from './claimSidewaysTouches';
@@ -35,9 +35,18 @@ export const useRowPointer: UseRowPointer = (row, actions, isLeaving) => {
     if (isLeaving) passFocusOn(row.current as unknown as HTMLElement);
   }, [isLeaving, row]);
 
+  // WebKit reports no leave once the part under the pointer has been replaced, as a tick's ring is.
+  useEffect(() => {
+    if (!isHovered) return undefined;
+    const own = row.current as unknown as HTMLElement;
+    const onOver = ({ target }: Event): void => setHovered(own.contains(target as Node));
+    document.addEventListener('pointerover', onOver);
+    return () => document.removeEventListener('pointerover', onOver);
+  }, [isHovered, row]);
+
   const handlers = {
     dataSet: { row: true },
-    onPointerEnter: (event: PointerEvent) => setHovered(event.pointerType === 'mouse'),
+    onPointerOver: (event: PointerEvent) => setHovered(event.pointerType === 'mouse'),
     onPointerLeave: () => setHovered(false),
     onFocus: (event: FocusEvent) => {
       if (isLeaving) passFocusOn(element());

@@ -14,6 +14,7 @@ import { COLOURS, SchemeContext } from '@/components/theme';
 import { WAIT_FOR_FONTS } from '@/components/typeface';
 import { useHasPainted } from '@/hooks/useHasPainted';
 import { applyAppearance } from '@/services/appearance';
+import { lacksHttps } from '@/services/device';
 import { finishLaunch } from '@/state/launch';
 import { usePlanner } from '@/state/plannerStore';
 
@@ -34,7 +35,7 @@ const Frame = memo(function Frame({ isWaitingForFonts }: { isWaitingForFonts: bo
   const backgroundColor = COLOURS[scheme].page;
   const { top, left, right } = useSafeAreaInsets();
   const isDrawable = phase !== 'opening' && !isWaitingForFonts;
-  const isReady = isDrawable && phase === 'ready';
+  const isReady = isDrawable && phase === 'ready' && !lacksHttps;
 
   useEffect(() => {
     if (!isDrawable) return;

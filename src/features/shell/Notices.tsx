@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { commonWords } from '@/i18n/common';
 import { proWords } from '@/i18n/settings';
+import { lacksHttps } from '@/services/device';
 import { reopen } from '@/state/launch';
 import { usePlanner } from '@/state/plannerStore';
 import { useViewOnly } from '@/state/proStore';
@@ -17,6 +18,7 @@ export function Notices(): ReactNode {
   const [isDamageDismissed, setDamageDismissed] = useState(false);
   const isViewOnly = useViewOnly();
 
+  if (lacksHttps) return <Banner isWarning text={storage.lacksHttps} />;
   if (phase === 'newerFormat') return <Banner isWarning text={storage.newerFormat} />;
   if (phase === 'unavailable') {
     return (
