@@ -114,8 +114,11 @@ export class Catalog {
     return loaded.concat(...this.outlines.map(({ weeks }) => weeks));
   }
 
+  /** Goes by original day, which leaves little for a sort by date to do. */
   forEachStoredSession(seriesId: string, visit: (task: Task, originalDay: number) => void): void {
-    this.slots.get(seriesId)?.forEach(([holder], day) => {
+    const days = this.slots.get(seriesId);
+    new Int32Array(days?.keys() ?? []).sort().forEach((day) => {
+      const holder = days?.get(day)?.[0];
       if (holder?.kind === 'task' && holder.deletedAt === null) visit(holder, day);
     });
   }

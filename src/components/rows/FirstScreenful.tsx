@@ -6,7 +6,7 @@ import { useHasPainted } from '@/hooks/useHasPainted';
 import { ROW_HEIGHT } from '../theme';
 
 /** A page with this few rows is quick to draw whole. */
-const LIGHT_PAGE = 15;
+const LIGHT_PAGE = 8;
 /** A group's title and its entry line are each a row high. */
 const FRAME_ROWS = 2;
 

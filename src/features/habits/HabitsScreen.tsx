@@ -1,41 +1,42 @@
 import { router } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Fold } from '@/components/Fold';
 import { Page } from '@/components/Page';
 import { Spinner } from '@/components/Placeholder';
+import { FirstScreenful } from '@/components/rows/FirstScreenful';
 import { Hint } from '@/components/Section';
-import { Tappable } from '@/components/Tappable';
 import { space } from '@/components/theme';
 import { TitleBar } from '@/components/TitleBar';
 import { habitsInOrder } from '@/domain/habits';
 import { commonWords } from '@/i18n/common';
 import { habitWords } from '@/i18n/progress';
 import { useViewOnly } from '@/state/proStore';
-import { useToday } from '@/state/todayStore';
 import { useHistory } from '@/state/useHistory';
 
-import { HabitOverview } from './HabitOverview';
-import { summariseHabit, type HabitSummary } from './habitSummary';
+import { HabitTile } from './HabitTile';
 
 export function HabitsScreen(): ReactNode {
-  const today = useToday((state) => state.date);
   const isViewOnly = useViewOnly();
-  const summaries = useHistory(
-    useCallback((catalog) => habitsInOrder(catalog).map((habit) => summariseHabit(catalog, habit, today)), [today]),
-  );
-  const active = summaries?.filter(({ habit }) => !habit.archived);
-  const archived = summaries?.filter(({ habit }) => habit.archived) ?? [];
+  const habits = useHistory(habitsInOrder);
+  const active = habits?.filter((habit) => !habit.archived);
+  const archived = habits?.filter((habit) => habit.archived) ?? [];
 
   return (
     <Page>
       <TitleBar isTab title={commonWords.tabs.habits} />
       {!active && <Spinner />}
       {active?.length === 0 && <Hint>{habitWords.empty}</Hint>}
-      <View style={styles.cards}>{active?.map(habitCard)}</View>
+      {active && (
+        <View style={styles.cards}>
+          {/* A card is as high as a group of one row. */}
+          <FirstScreenful
+            parts={active.map((habit) => ({ key: habit.id, rowCount: 1, content: <HabitTile habit={habit} /> }))}
+          />
+        </View>
+      )}
       {!isViewOnly && (
         <ButtonRow>
           <Button label={habitWords.new} onPress={() => router.navigate('/habit/new')} style={styles.add} />
@@ -43,20 +44,14 @@ export function HabitsScreen(): ReactNode {
       )}
       {archived.length > 0 && (
         <Fold title={habitWords.archived} count={archived.length}>
-          {archived.map(habitCard)}
+          {archived.map((habit) => (
+            <HabitTile key={habit.id} habit={habit} />
+          ))}
         </Fold>
       )}
     </Page>
   );
 }
-
-const habitCard = (summary: HabitSummary): ReactNode => (
-  <Tappable key={summary.habit.id} onPress={() => router.navigate(`/habit/${summary.habit.id}`)}>
-    <Card>
-      <HabitOverview summary={summary} />
-    </Card>
-  </Tappable>
-);
 
 const styles = StyleSheet.create({
   cards: { marginTop: space[8], gap: space[12] },
