@@ -1,7 +1,10 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { test as base, devices, expect } from '@playwright/test';
 
 import { writeExport } from '@/services/backup/exportFormat';
-import { startServer } from '@/testing/realServer';
+import { scratchFolder, startServer } from '@/testing/realServer';
 
 export { expect };
 
@@ -148,8 +151,10 @@ export class App {
   async chooseImport(contents) {
     const chooser = this.page.waitForEvent('filechooser');
     await this.button('Import data').click();
-    const buffer = Buffer.from(Array.isArray(contents) ? writeExport(contents) : contents);
-    await (await chooser).setFiles({ name: 'planner.json', mimeType: 'application/json', buffer });
+    // By path, since a buffer is decoded slowly inside the page.
+    const path = join(scratchFolder(), 'planner.json');
+    writeFileSync(path, Array.isArray(contents) ? writeExport(contents) : contents);
+    await (await chooser).setFiles(path);
   }
 
   fontStatuses() {
