@@ -117,7 +117,7 @@ export class Catalog {
   /** Goes by original day, which leaves little for a sort by date to do. */
   forEachStoredSession(seriesId: string, visit: (task: Task, originalDay: number) => void): void {
     const days = this.slots.get(seriesId);
-    new Int32Array(days?.keys() ?? []).sort().forEach((day) => {
+    new Int32Array([...(days?.keys() ?? [])]).sort().forEach((day) => {
       const holder = days?.get(day)?.[0];
       if (holder?.kind === 'task' && holder.deletedAt === null) visit(holder, day);
     });

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { save } from '@/state/changeStore';
 import { launch } from '@/state/launch';
+import { useWeek } from '@/state/weekStore';
 import { task } from '@/testing/builders';
 
 const TODAY = '2026-12-09';
@@ -52,6 +53,16 @@ test('going to the background saves the line', () => {
   fireEvent.changeText(line(), 'Half a thought');
   act(() => AppState.addEventListener.mock.calls.at(-1)[1]('background'));
   expect(box('Half a thought')).toBeTruthy();
+});
+
+test.each([
+  ['tab', 'Habits'],
+  ['button', 'Settings'],
+])('leaving by the %s %s saves the line, though the field reports no blur', async (role, name) => {
+  fireEvent.changeText(line(), `Before ${name}`);
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+  expect(useWeek.getState().days[0].tasks.filter(({ text }) => text === `Before ${name}`)).toHaveLength(1);
 });
 
 test('a tick gives a haptic and clears an overdue row, and Undo brings it back', async () => {
