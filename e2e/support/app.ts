@@ -98,19 +98,25 @@ export class App {
       .toEqual(dates);
   }
 
+  /** Taps on a touch device, where a click would leave a mouse behind to hover over whatever comes next. */
+  async press(target) {
+    const hasTouch = await this.page.evaluate(() => navigator.maxTouchPoints > 0);
+    await (hasTouch ? target.tap() : target.click());
+  }
+
   async add(date, ...texts) {
-    await this.entry(date).click();
+    await this.press(this.entry(date));
     for (const text of texts) await this.page.keyboard.type(`${text}\n`);
     await this.page.keyboard.press('Escape');
   }
 
   async openDetail(name, date = null) {
-    await this.row(name, date).getByRole('button').first().click();
+    await this.press(this.row(name, date).getByRole('button').first());
     await expect(this.page.getByRole('heading', { name: 'Task', exact: true })).toBeVisible();
   }
 
   async openSettings() {
-    await this.button('Settings').click();
+    await this.press(this.button('Settings'));
     await expect(this.page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   }
 
@@ -145,12 +151,12 @@ export class App {
 
   async moveBySwipe(target, date) {
     await this.swipe(target, 120);
-    await this.page.getByTestId(`move-${date}`).click();
+    await this.press(this.page.getByTestId(`move-${date}`));
   }
 
   async chooseImport(contents) {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.button('Import data').click();
+    await this.press(this.button('Import data'));
     // By path, since a buffer is decoded slowly inside the page.
     const path = join(scratchFolder(), 'planner.json');
     writeFileSync(path, Array.isArray(contents) ? writeExport(contents) : contents);
@@ -165,7 +171,7 @@ export class App {
 
   async exported() {
     const download = this.page.waitForEvent('download');
-    await this.button('Export data').click();
+    await this.press(this.button('Export data'));
     return Buffer.concat(await (await (await download).createReadStream()).toArray()).toString();
   }
 }
