@@ -46,13 +46,16 @@ export function MonthGrid({ today, current, weekStart, onPick }: Props): ReactNo
   const days = daysOfMonth(year, month);
   const lead = weekdays.indexOf(weekdayOf(first));
 
-  // From the month's arrows, the first key press only enters the grid. Phones ignore this prop.
+  const pickable = (day: Day, step: number): Day => (day === current ? addDays(day, step) : day);
+  /** Where an arrow key enters the grid from the month's buttons. */
+  const entrance = pickable(days.includes(opensOn) ? opensOn : first, 1);
+
+  // Phones ignore this prop.
   const onKeyDown = (event: KeyboardEvent): void => {
     const step = DAYS_BY_KEY[event.key];
     if (!step) return;
     event.preventDefault();
-    const aim = focused ? addDays(focused, step) : days.includes(opensOn) ? opensOn : first;
-    const day = aim === current ? addDays(aim, focused ? step : 1) : aim;
+    const day = focused ? pickable(addDays(focused, step), step) : entrance;
     if (yearOf(day) < FIRST_YEAR || yearOf(day) > LAST_YEAR) return;
     setMonthCount(monthCountOf(day));
     setFocused(day);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
 import { CheckRow, type Checkable } from '@/components/rows/CheckRow';
@@ -19,12 +19,12 @@ import { monthLabel } from './monthLabel';
 interface Props {
   year: number;
   month: number | null;
-  yearsGoals: readonly Goal[];
+  goals: readonly Goal[];
 }
 
-export function GoalSection({ year, month, yearsGoals }: Props): ReactNode {
+export function GoalSection({ year, month, goals }: Props): ReactNode {
   const isViewOnly = useViewOnly();
-  const rows = useRowPresence(useMemo(() => yearsGoals.filter((goal) => goal.month === month), [month, yearsGoals]));
+  const rows = useRowPresence(goals);
   if (isViewOnly && rows.length === 0) return null;
   return (
     <Section title={monthLabel(month)}>

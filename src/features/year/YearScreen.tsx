@@ -16,19 +16,27 @@ import { GoalSection } from './GoalSection';
 
 export function YearScreen(): ReactNode {
   const [year, setYear] = useShownYear();
-  const goals = useHistory(useCallback((catalog) => goalsOfYear(catalog, year), [year]));
+  const months = useHistory(
+    useCallback(
+      (catalog) => {
+        const goals = goalsOfYear(catalog, year);
+        return GOAL_MONTHS.map((month) => ({ month, goals: goals.filter((goal) => goal.month === month) }));
+      },
+      [year],
+    ),
+  );
   return (
     <Page>
       <TitleBar isTab title={commonWords.tabs.year} />
       <YearStepper year={year} onChange={setYear} />
-      {!goals && <Spinner />}
-      {goals?.length === 0 && <Hint>{goalWords.empty(year)}</Hint>}
-      {goals && (
+      {!months && <Spinner />}
+      {months?.every(({ goals }) => goals.length === 0) && <Hint>{goalWords.empty(year)}</Hint>}
+      {months && (
         <FirstScreenful
-          parts={GOAL_MONTHS.map((month) => ({
+          parts={months.map(({ month, goals }) => ({
             key: `${year}/${month}`,
-            rowCount: goals.filter((goal) => goal.month === month).length,
-            content: <GoalSection year={year} month={month} yearsGoals={goals} />,
+            rowCount: goals.length,
+            content: <GoalSection year={year} month={month} goals={goals} />,
           }))}
         />
       )}
