@@ -59,6 +59,7 @@ for (const { name, options, fontSize = '100%' } of SETUPS) {
       await app.openDetail('Pay rent');
       await look('03-task');
       await app.button('Move').click();
+      await expect(app.sheet().getByRole('heading')).toBeInViewport();
       await look('04-move');
       await app.choice('Another date').click();
       await look('05-month');
@@ -66,6 +67,7 @@ for (const { name, options, fontSize = '100%' } of SETUPS) {
       await app.button('Back').click();
       await app.openDetail('Gym', dec(10));
       await app.button('Delete').click();
+      await expect(app.sheet().getByRole('heading')).toBeInViewport();
       await look('06-scope');
       await app.choice('Only this').click();
       await app.tab('Habits').click();

@@ -66,7 +66,16 @@ export class App {
 
   /** Runs the app's clock until nothing is left to move or time out, however slow the machine is. */
   async settle() {
-    for (const wait of [1000, 10_000]) await this.page.clock.runFor(wait);
+    // A sheet starts to move only after a real frame has laid it out, and running the clock brings no such frame.
+    const markupAfterFrame = () =>
+      this.page.evaluate(async () => {
+        await new Promise((resolve) => new ResizeObserver(resolve).observe(document.body));
+        return document.body.innerHTML;
+      });
+    for (let last, markup = await markupAfterFrame(); markup !== last;) {
+      await this.page.clock.runFor(10_000);
+      [last, markup] = [markup, await markupAfterFrame()];
+    }
     await this.page.waitForFunction(() => document.getAnimations().length === 0);
   }
 
